@@ -1,0 +1,118 @@
+-- Up Migration
+
+CREATE TYPE mandate AS ENUM ('advisory', 'discretionary', 'execution');
+CREATE TYPE asset_class AS ENUM ('equity', 'fixed_income', 'cash', 'fund', 'alternative', 'other');
+CREATE TYPE price_unit AS ENUM ('unit', 'percent', 'pence');
+CREATE TYPE transaction_type AS ENUM (
+  'buy', 'sell', 'dividend', 'coupon', 'fee', 'deposit', 'withdrawal', 'fx', 'maturity'
+);
+
+-- In every table below, external_id is the booking system's ID.
+CREATE TABLE portfolios (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  external_id text COLLATE "C" NOT NULL UNIQUE,
+  user_id uuid NOT NULL REFERENCES users,
+  name text NOT NULL,
+  base_currency currency_code NOT NULL,
+  mandate mandate NOT NULL,
+  closed_date date,
+  -- The business date and extraction time of the last import that loaded this portfolio's positions.
+  positions_business_date date,
+  positions_extracted_at timestamptz
+);
+CREATE INDEX portfolios_user_id_idx ON portfolios (user_id);
+
+CREATE TABLE instruments (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  external_id text COLLATE "C" NOT NULL UNIQUE,
+  isin text,
+  name text NOT NULL,
+  asset_class asset_class NOT NULL,
+  currency currency_code NOT NULL,
+  price_unit price_unit NOT NULL DEFAULT 'unit',
+  maturity_date date,
+  -- Percent per year: 4.125 is a coupon of 4.125%.
+  coupon_rate finite_numeric
+);
+
+CREATE TABLE positions (
+  portfolio_id uuid NOT NULL REFERENCES portfolios,
+  instrument_id uuid NOT NULL REFERENCES instruments,
+  quantity finite_numeric NOT NULL,
+  price finite_numeric NOT NULL,
+  price_date date NOT NULL,
+  market_value_local finite_numeric NOT NULL,
+  cost_local finite_numeric NOT NULL,
+  accrued_interest finite_numeric NOT NULL DEFAULT 0,
+  PRIMARY KEY (portfolio_id, instrument_id)
+);
+
+CREATE TABLE cash_accounts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  external_id text COLLATE "C" NOT NULL UNIQUE,
+  portfolio_id uuid NOT NULL REFERENCES portfolios,
+  currency currency_code NOT NULL,
+  -- The booking system's balance at extracted_at. The view cash_account_balances derives the ledger balance.
+  imported_balance finite_numeric NOT NULL,
+  reserved_amount finite_numeric NOT NULL DEFAULT 0 CHECK (reserved_amount >= 0),
+  iban_or_account text NOT NULL,
+  closed_date date,
+  business_date date NOT NULL,
+  extracted_at timestamptz NOT NULL
+);
+CREATE INDEX cash_accounts_portfolio_id_idx ON cash_accounts (portfolio_id);
+
+CREATE TABLE transactions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  external_id text COLLATE "C" NOT NULL UNIQUE,
+  portfolio_id uuid NOT NULL REFERENCES portfolios,
+  instrument_id uuid REFERENCES instruments,
+  type transaction_type NOT NULL,
+  trade_date date NOT NULL,
+  value_date date NOT NULL,
+  booking_date date NOT NULL,
+  quantity finite_numeric,
+  -- Signed: positive adds to the portfolio's cash.
+  amount finite_numeric NOT NULL,
+  currency currency_code NOT NULL,
+  description text,
+  is_cancelled boolean NOT NULL DEFAULT false
+);
+CREATE INDEX transactions_portfolio_id_idx ON transactions (portfolio_id, trade_date, id);
+CREATE INDEX transactions_instrument_id_idx ON transactions (portfolio_id, instrument_id, trade_date, id)
+  WHERE instrument_id IS NOT NULL;
+CREATE INDEX transactions_booking_date_idx ON transactions (portfolio_id, type, booking_date)
+  INCLUDE (amount, currency) WHERE NOT is_cancelled;
+
+CREATE TABLE valuation_snapshots (
+  portfolio_id uuid NOT NULL REFERENCES portfolios,
+  date date NOT NULL,
+  value_base finite_numeric NOT NULL,
+  net_flows_base finite_numeric NOT NULL,
+  -- True when an import computed the row from positions and cash; false when a snapshots file supplied it.
+  is_derived boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (portfolio_id, date) INCLUDE (value_base, net_flows_base)
+);
+
+CREATE TABLE fx_rates (
+  currency currency_code NOT NULL CHECK (currency <> 'EUR'),
+  date date NOT NULL,
+  per_eur finite_numeric NOT NULL CHECK (per_eur > 0),
+  PRIMARY KEY (currency, date) INCLUDE (per_eur)
+);
+
+-- Returns the latest rate on or before on_date, or no row. EUR is 1 on every date.
+CREATE FUNCTION find_fx_rate(rate_currency text, on_date date)
+RETURNS TABLE (rate_date date, per_eur numeric)
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+  SELECT on_date, 1::numeric
+  WHERE rate_currency = 'EUR'
+  UNION ALL
+  (
+    SELECT rate.date, rate.per_eur::numeric
+    FROM fx_rates AS rate
+    WHERE rate.currency = rate_currency AND rate.date <= on_date
+    ORDER BY rate.date DESC
+    LIMIT 1
+  )
+$$;

@@ -1,0 +1,73 @@
+import { cleanEnv, EnvError, makeValidator, port, str, url, type ReporterOptions } from 'envalid';
+
+export interface HttpSettings {
+  authRateLimitPerMinute: number;
+  /** The number of reverse proxies in front of the server, or a comma-separated list of their addresses. */
+  trustProxy: number | string;
+}
+
+export interface ServerConfig extends HttpSettings {
+  databaseUrl: string;
+  databasePoolSize: number;
+  smtpUrl: string;
+  mailFrom: string;
+  port: number;
+  logLevel: string;
+}
+
+const positiveInteger = makeValidator<number>((text) => {
+  if (!/^[1-9]\d*$/.test(text)) throw new EnvError(`expected a positive integer, received "${text}"`);
+  return Number(text);
+});
+
+const trustProxy = makeValidator<number | string>((text) => {
+  // Trusting every proxy would let a caller choose its own address, and so bypass the rate limit.
+  if (text === 'true' || text === 'false') {
+    throw new EnvError(`expected a proxy count or a list of proxy addresses, received "${text}"`);
+  }
+  return /^\d+$/.test(text) ? Number(text) : text;
+});
+
+function describeInvalidSetting(name: string, error: Error): string {
+  if (!(error instanceof EnvError)) return `${name} is not set`;
+  // A URL can contain a password, so its value stays out of the message.
+  return name.endsWith('_URL') ? `${name} is not a valid URL` : `${name} is invalid: ${error.message}`;
+}
+
+function assertSettingsValid({ errors }: ReporterOptions<Record<string, unknown>>): void {
+  const descriptions = Object.entries(errors).flatMap(([name, error]) =>
+    error ? [describeInvalidSetting(name, error)] : [],
+  );
+  if (descriptions.length > 0) throw new Error(descriptions.join('; '));
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return cleanEnv(environment, { DATABASE_URL: url() }, { reporter: assertSettingsValid }).DATABASE_URL;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  const settings = cleanEnv(
+    environment,
+    {
+      DATABASE_URL: url(),
+      DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
+      SMTP_URL: url(),
+      MAIL_FROM: str(),
+      PORT: port({ default: 3000 }),
+      AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 30 }),
+      TRUST_PROXY: trustProxy<number | string>({ default: 0 }),
+      LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
+    },
+    { reporter: assertSettingsValid },
+  );
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    port: settings.PORT,
+    authRateLimitPerMinute: settings.AUTH_RATE_LIMIT_PER_MINUTE,
+    trustProxy: settings.TRUST_PROXY,
+    logLevel: settings.LOG_LEVEL,
+  };
+}
