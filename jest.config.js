@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@gorhom/portal',
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
