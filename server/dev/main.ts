@@ -1,0 +1,39 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+
+import { readConfig, type ServerConfig } from '../src/config.js';
+import type { ServerContext } from '../src/context.js';
+import { createApp } from '../src/createApp.js';
+import { exitWithError } from '../src/exitWithError.js';
+import { startServer } from '../src/startServer.js';
+import { createConsoleMailbox } from './createConsoleMailbox.js';
+import { DEV_DATABASE_URL } from './databaseAdministration.js';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 600;
+
+const DEV_SETTINGS = {
+  DATABASE_URL: DEV_DATABASE_URL,
+  // Required by readConfig, and unused because the console mailbox replaces SMTP.
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'wrenfield@localhost',
+  LOG_LEVEL: 'warn',
+};
+
+const mailbox = createConsoleMailbox();
+
+/** The production app, plus CORS for the browser preview and a view of the mailbox for the browser tests. */
+function createDevApp(context: ServerContext, config: ServerConfig): Express {
+  return express()
+    .get('/dev/mailbox/:recipient', (request, response) => {
+      response.json(mailbox.listMessages(request.params.recipient));
+    })
+    .use(cors({ exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_SECONDS }))
+    .use(createApp(context, config));
+}
+
+try {
+  const config = readConfig({ ...DEV_SETTINGS, ...process.env });
+  await startServer({ config, mailer: mailbox, createRequestListener: createDevApp });
+} catch (error) {
+  exitWithError(error);
+}
