@@ -41,13 +41,17 @@ function assertSettingsValid({ errors }: ReporterOptions<Record<string, unknown>
   if (descriptions.length > 0) throw new Error(descriptions.join('; '));
 }
 
+function omitEmptySettings(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+}
+
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return cleanEnv(environment, { DATABASE_URL: url() }, { reporter: assertSettingsValid }).DATABASE_URL;
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   const settings = cleanEnv(
-    environment,
+    omitEmptySettings(environment),
     {
       DATABASE_URL: url(),
       DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
