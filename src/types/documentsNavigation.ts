@@ -1,0 +1,3 @@
+export type DocumentsStackParamList = {
+  Documents: undefined;
+};

@@ -1,0 +1,3 @@
+export type PaymentsStackParamList = {
+  Payments: undefined;
+};

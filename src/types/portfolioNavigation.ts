@@ -1,0 +1,5 @@
+export type PortfolioStackParamList = {
+  PortfolioDetail: { portfolioId: string };
+  HoldingDetail: { portfolioId: string; positionId: string };
+  Maturities: undefined;
+};
