@@ -16,6 +16,11 @@ security:
   - activeSession: []
 tags:
   - name: Operations
+  - name: Portfolios
+    description: |
+      Values are in the client's reporting currency, and are `null` when a rate is missing. Prices, transactions and
+      fields that end in `Local` are in their own `currency`. A closed portfolio, or another client's, gives 404.
+  - name: Performance
   - name: Documents
   - name: 'Staff: documents'
 paths:
@@ -28,6 +33,239 @@ paths:
       security: []
       responses:
         '204': { description: The database answers. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /dashboard:
+    get:
+      operationId: getDashboard
+      tags: [ Portfolios ]
+      summary: Get the client's total wealth, performance, allocation and portfolios
+      responses:
+        '200':
+          description: Everything that the Dashboard shows.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+              example:
+                clientName: Eleanor Hartley
+                currentDate: '2027-01-08'
+                reportingCurrency: GBP
+                totalValue: '100000.00'
+                asOf: '2027-01-07T18:00:00.000Z'
+                staleValueCount: 0
+                performance:
+                  day: { valueChange: '210.00', returnPercent: '0.21' }
+                  monthToDate: { valueChange: '1400.00', returnPercent: '1.42' }
+                  yearToDate: { valueChange: '1400.00', returnPercent: '1.42' }
+                sparkline:
+                  - { date: '2026-12-31', value: '98600.00' }
+                  - { date: '2027-01-07', value: '100000.00' }
+                allocation:
+                  - { assetClass: equity, value: '90000.00', percent: '90.0' }
+                  - { assetClass: cash, value: '10000.00', percent: '10.0' }
+                currencyHoldings: [ { currency: GBP, value: '100000.00', percent: '100.0' } ]
+                portfolios:
+                  - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                    name: Global Growth
+                    mandate: discretionary
+                    baseCurrency: GBP
+                    value: '100000.00'
+                    yearToDateReturnPercent: '1.42'
+                    staleValueCount: 0
+                nextMaturities: []
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/positions:
+    get:
+      operationId: listPositions
+      tags: [ Portfolios ]
+      summary: List a portfolio's positions and cash accounts, with its total and allocation
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Every position, largest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PositionList' }
+              example:
+                reportingCurrency: GBP
+                asOf: '2027-01-07T18:00:00.000Z'
+                portfolio:
+                  id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                  name: Global Growth
+                  mandate: discretionary
+                  baseCurrency: GBP
+                  value: '9995.37'
+                  yearToDateReturnPercent: '1.42'
+                  staleValueCount: 0
+                allocation: [ { assetClass: equity, value: '9995.37', percent: '100.0' } ]
+                items:
+                  - instrumentId: 8a6e0f34-2c1b-4d59-b7e8-51f3a9c4d602
+                    name: Microsoft
+                    isin: US5949181045
+                    assetClass: equity
+                    currency: USD
+                    quantity: '25'
+                    price: '508.00'
+                    priceUnit: unit
+                    priceDate: '2027-01-07'
+                    value: '9995.37'
+                    weightPercent: '100.0'
+                    unrealisedGain: '2125.00'
+                    unrealisedGainPercent: '27.00'
+                    isPriceStale: false
+                    isRateStale: false
+                cashAccounts: []
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/positions/{instrumentId}:
+    get:
+      operationId: getPosition
+      tags: [ Portfolios ]
+      summary: Get one position with its instrument's facts and the exchange rate used
+      description: '`listTransactions` with `instrumentId` gives its transactions.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: instrumentId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+      responses:
+        '200':
+          description: The position.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PositionDetail' }
+              example:
+                reportingCurrency: GBP
+                portfolioName: Global Growth
+                position:
+                  instrumentId: 8a6e0f34-2c1b-4d59-b7e8-51f3a9c4d602
+                  name: Microsoft
+                  isin: US5949181045
+                  assetClass: equity
+                  currency: USD
+                  quantity: '25'
+                  price: '508.00'
+                  priceUnit: unit
+                  priceDate: '2027-01-07'
+                  value: '9995.37'
+                  weightPercent: '100.0'
+                  unrealisedGain: '2125.00'
+                  unrealisedGainPercent: '27.00'
+                  isPriceStale: false
+                  isRateStale: false
+                marketValueLocal: '12700.00'
+                costLocal: '10000.00'
+                accruedInterestLocal: '0.00'
+                unrealisedGainLocal: '2700.00'
+                couponRate: null
+                maturityDate: null
+                exchangeRate: '0.787037'
+                exchangeRateDate: '2027-01-07'
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/maturities:
+    get:
+      operationId: listPortfolioMaturities
+      tags: [ Portfolios ]
+      summary: List a portfolio's positions that mature today or later
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Maturities' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /maturities:
+    get:
+      operationId: listMaturities
+      tags: [ Portfolios ]
+      summary: List the positions of all portfolios that mature today or later
+      responses:
+        '200': { $ref: '#/components/responses/Maturities' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/transactions:
+    get:
+      operationId: listTransactions
+      tags: [ Portfolios ]
+      summary: List a portfolio's transactions
+      description: Cancelled transactions are left out. `from` after `to` gives 422, with the code `before_from` on `to`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TransactionFrom'
+        - $ref: '#/components/parameters/TransactionTo'
+        - $ref: '#/components/parameters/TransactionTypeFilter'
+        - $ref: '#/components/parameters/TransactionSearch'
+        - $ref: '#/components/parameters/TransactionInstrumentId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, latest trade date first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransactionPage' }
+              example:
+                items:
+                  - id: c41d7e92-0b5a-4f36-8d27-9e6a1b3c5f70
+                    reference: T-204817
+                    type: dividend
+                    tradeDate: '2026-12-10'
+                    valueDate: '2026-12-10'
+                    instrumentId: 8a6e0f34-2c1b-4d59-b7e8-51f3a9c4d602
+                    instrumentName: Microsoft
+                    isin: US5949181045
+                    description: null
+                    quantity: null
+                    amount: '1228.50'
+                    currency: USD
+                nextCursor: null
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/transactions/export:
+    get:
+      operationId: exportTransactions
+      tags: [ Portfolios ]
+      summary: Download the filtered transactions as a CSV file
+      description: Takes the filters of `listTransactions`. Text that a spreadsheet would run as a formula is prefixed with `'`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TransactionFrom'
+        - $ref: '#/components/parameters/TransactionTo'
+        - $ref: '#/components/parameters/TransactionTypeFilter'
+        - $ref: '#/components/parameters/TransactionSearch'
+        - $ref: '#/components/parameters/TransactionInstrumentId'
+      responses:
+        '200':
+          description: Every matching transaction, in UTF-8 with a byte-order mark.
+          content:
+            text/csv:
+              schema: { type: string }
+              example: |
+                Trade date,Value date,Type,Instrument,ISIN,Description,Quantity,Amount,Currency,Reference
+                2027-01-04,2027-01-04,Fee,,,Management fee,,-5203.11,GBP,T-204990
+        default: { $ref: '#/components/responses/Error' }
+
+  /portfolios/{id}/snapshots:
+    get:
+      operationId: getPortfolioHistory
+      tags: [ Performance ]
+      summary: Get a portfolio's values and returns over a period
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/HistoryPeriodFilter'
+      responses:
+        '200': { $ref: '#/components/responses/History' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /snapshots:
+    get:
+      operationId: getCombinedHistory
+      tags: [ Performance ]
+      summary: Get the values and returns of all portfolios together, closed ones included
+      parameters:
+        - $ref: '#/components/parameters/HistoryPeriodFilter'
+      responses:
+        '200': { $ref: '#/components/responses/History' }
         default: { $ref: '#/components/responses/Error' }
 
   /documents:
@@ -188,6 +426,36 @@ components:
       in: query
       description: The page size.
       schema: { type: integer, minimum: 1, maximum: 200, default: 50 }
+    HistoryPeriodFilter:
+      name: period
+      in: query
+      description: The period up to today. The default is `1Y`.
+      schema: { $ref: '#/components/schemas/HistoryPeriod' }
+    TransactionFrom:
+      name: from
+      in: query
+      description: The first trade date.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
+    TransactionTo:
+      name: to
+      in: query
+      description: The last trade date.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
+    TransactionTypeFilter:
+      name: type
+      in: query
+      schema: { $ref: '#/components/schemas/TransactionType' }
+    TransactionSearch:
+      name: search
+      in: query
+      description: Text in the instrument's name or ISIN, the description or the reference, in any case.
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { type: string, maxLength: 100 }
+    TransactionInstrumentId:
+      name: instrumentId
+      in: query
+      schema: { $ref: '#/components/schemas/Uuid' }
   responses:
     Error:
       description: The request was refused or failed. `ErrorCode` lists the statuses.
@@ -199,6 +467,49 @@ components:
             message: reference is required
             fieldErrors: [ { field: reference, code: required, message: reference is required } ]
             requestId: 5d1f0c52-7a0e-4c8b-9f43-2b6e8d9a1c07
+    Maturities:
+      description: The maturities, earliest first.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/MaturityList' }
+          example:
+            reportingCurrency: GBP
+            items:
+              - portfolioId: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                portfolioName: Global Growth
+                instrumentId: 1b9c4a70-e3d2-4c86-a5f1-7d20e8b6c934
+                name: UK Treasury 4.125% 2027
+                maturityDate: '2027-01-29'
+                daysToMaturity: 21
+                isDueSoon: true
+                currency: GBP
+                amountLocal: '250000.00'
+                amount: '250000.00'
+            ladder: [ { year: 2027, amount: '250000.00' } ]
+    History:
+      description: The history.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ValuationHistory' }
+          example:
+            period: YTD
+            reportingCurrency: GBP
+            returnPercent: '3.00'
+            points:
+              - { date: '2026-12-31', value: '100000.00' }
+              - { date: '2027-01-07', value: '103000.00' }
+            monthlyReturns:
+              - { month: 2026-12, returnPercent: null }
+              - { month: 2027-01, returnPercent: '3.00' }
+            changeBreakdown:
+              openingDate: '2026-12-31'
+              openingValue: '100000.00'
+              netFlows: '0.00'
+              income: '400.00'
+              fees: '-150.00'
+              marketsAndCurrencies: '2750.00'
+              closingDate: '2027-01-07'
+              closingValue: '103000.00'
   schemas:
     Uuid:
       type: string
@@ -341,6 +652,405 @@ components:
           description: With `import_rejected`, the first 100 errors.
           items: { $ref: '#/components/schemas/RowError' }
         rowErrorCount: { type: integer, description: 'With `import_rejected`, the total number of errors.' }
+
+    AssetClass:
+      type: string
+      enum: [ equity, fixed_income, cash, fund, alternative, other ]
+
+    Mandate:
+      type: string
+      enum: [ advisory, discretionary, execution ]
+
+    PriceUnit:
+      type: string
+      description: How a price is quoted. `percent` is of the nominal amount.
+      enum: [ unit, percent, pence ]
+
+    TransactionType:
+      type: string
+      enum: [ buy, sell, dividend, coupon, fee, deposit, withdrawal, fx, maturity ]
+
+    HistoryPeriod:
+      type: string
+      enum: [ 1M, 3M, 6M, YTD, 1Y, 3Y, MAX ]
+
+    Dashboard:
+      type: object
+      additionalProperties: false
+      required:
+        - clientName
+        - currentDate
+        - reportingCurrency
+        - totalValue
+        - asOf
+        - staleValueCount
+        - performance
+        - sparkline
+        - allocation
+        - currencyHoldings
+        - portfolios
+        - nextMaturities
+      properties:
+        clientName: { type: string }
+        currentDate: { $ref: '#/components/schemas/CalendarDate' }
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        totalValue: { $ref: '#/components/schemas/NullableDecimal' }
+        asOf:
+          $ref: '#/components/schemas/NullableTimestamp'
+          description: The latest extraction time of the client's positions and cash, or `null` before the first import.
+        staleValueCount:
+          type: integer
+          description: The number of positions and cash accounts with a stale price or rate.
+        performance: { $ref: '#/components/schemas/PerformanceSummary' }
+        sparkline:
+          type: array
+          description: Values over the last year, oldest first.
+          items: { $ref: '#/components/schemas/ValuePoint' }
+        allocation:
+          type: array
+          description: Largest first.
+          items: { $ref: '#/components/schemas/AllocationSlice' }
+        currencyHoldings:
+          type: array
+          description: Largest first.
+          items: { $ref: '#/components/schemas/CurrencyHolding' }
+        portfolios:
+          type: array
+          description: The open portfolios, largest first.
+          items: { $ref: '#/components/schemas/PortfolioSummary' }
+        nextMaturities:
+          type: array
+          description: The next three at most.
+          items: { $ref: '#/components/schemas/Maturity' }
+
+    PerformanceSummary:
+      type: object
+      additionalProperties: false
+      required: [ day, monthToDate, yearToDate ]
+      properties:
+        day: { $ref: '#/components/schemas/PeriodPerformance' }
+        monthToDate: { $ref: '#/components/schemas/PeriodPerformance' }
+        yearToDate: { $ref: '#/components/schemas/PeriodPerformance' }
+
+    PeriodPerformance:
+      type: object
+      additionalProperties: false
+      required: [ valueChange, returnPercent ]
+      properties:
+        valueChange:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: The closing value less the opening value, so it includes money paid in and out.
+        returnPercent:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: The time-weighted return, which money paid in and out does not affect.
+
+    ValuePoint:
+      type: object
+      additionalProperties: false
+      required: [ date, value ]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        value: { $ref: '#/components/schemas/Decimal' }
+
+    AllocationSlice:
+      type: object
+      additionalProperties: false
+      required: [ assetClass, value, percent ]
+      properties:
+        assetClass: { $ref: '#/components/schemas/AssetClass' }
+        value: { $ref: '#/components/schemas/NullableDecimal' }
+        percent:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Negative for a negative value, and `null` unless the total is above zero. The slices total 100.0.
+
+    CurrencyHolding:
+      type: object
+      additionalProperties: false
+      required: [ currency, value, percent ]
+      properties:
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        value:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: In the reporting currency.
+        percent: { $ref: '#/components/schemas/NullableDecimal' }
+
+    PortfolioSummary:
+      type: object
+      additionalProperties: false
+      required: [ id, name, mandate, baseCurrency, value, yearToDateReturnPercent, staleValueCount ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        mandate: { $ref: '#/components/schemas/Mandate' }
+        baseCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        value:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: In the reporting currency.
+        yearToDateReturnPercent: { $ref: '#/components/schemas/NullableDecimal' }
+        staleValueCount: { type: integer }
+
+    PositionList:
+      type: object
+      additionalProperties: false
+      required: [ reportingCurrency, asOf, portfolio, allocation, items, cashAccounts ]
+      properties:
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        asOf: { $ref: '#/components/schemas/NullableTimestamp' }
+        portfolio: { $ref: '#/components/schemas/PortfolioSummary' }
+        allocation:
+          type: array
+          description: The subtotal of each asset class, largest first. `cash` includes the cash accounts.
+          items: { $ref: '#/components/schemas/AllocationSlice' }
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Position' }
+        cashAccounts:
+          type: array
+          items: { $ref: '#/components/schemas/CashHolding' }
+
+    Position:
+      type: object
+      additionalProperties: false
+      required:
+        - instrumentId
+        - name
+        - isin
+        - assetClass
+        - currency
+        - quantity
+        - price
+        - priceUnit
+        - priceDate
+        - value
+        - weightPercent
+        - unrealisedGain
+        - unrealisedGainPercent
+        - isPriceStale
+        - isRateStale
+      properties:
+        instrumentId: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        isin: { type: [ string, 'null' ] }
+        assetClass: { $ref: '#/components/schemas/AssetClass' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        quantity: { $ref: '#/components/schemas/Decimal' }
+        price: { $ref: '#/components/schemas/Decimal' }
+        priceUnit: { $ref: '#/components/schemas/PriceUnit' }
+        priceDate: { $ref: '#/components/schemas/CalendarDate' }
+        value:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Market value plus accrued interest, in the reporting currency.
+        weightPercent:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: The share of the portfolio's value.
+        unrealisedGain:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Market value less cost, in the reporting currency. A loss is negative.
+        unrealisedGainPercent:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Of the cost, or `null` when the cost is zero.
+        isPriceStale: { type: boolean, description: The price is more than 3 business days old. }
+        isRateStale: { type: boolean, description: The rate is more than 3 business days older than the price. }
+
+    CashHolding:
+      type: object
+      additionalProperties: false
+      required: [ id, ibanOrAccount, currency, ledgerBalance, value, weightPercent, isRateStale ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        ibanOrAccount: { type: string }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        ledgerBalance:
+          $ref: '#/components/schemas/Decimal'
+          description: In the account's currency.
+        value:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: In the reporting currency.
+        weightPercent: { $ref: '#/components/schemas/NullableDecimal' }
+        isRateStale: { type: boolean }
+
+    PositionDetail:
+      type: object
+      additionalProperties: false
+      required:
+        - reportingCurrency
+        - portfolioName
+        - position
+        - marketValueLocal
+        - costLocal
+        - accruedInterestLocal
+        - unrealisedGainLocal
+        - couponRate
+        - maturityDate
+        - exchangeRate
+        - exchangeRateDate
+      properties:
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        portfolioName: { type: string }
+        position: { $ref: '#/components/schemas/Position' }
+        marketValueLocal: { $ref: '#/components/schemas/Decimal' }
+        costLocal: { $ref: '#/components/schemas/Decimal' }
+        accruedInterestLocal: { $ref: '#/components/schemas/Decimal' }
+        unrealisedGainLocal: { $ref: '#/components/schemas/Decimal' }
+        couponRate:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Percent per year.
+        maturityDate: { $ref: '#/components/schemas/NullableCalendarDate' }
+        exchangeRate:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: |
+            Units of the reporting currency per unit of the position's currency, to 6 significant digits.
+            `null` when the two currencies are the same or a rate is missing.
+        exchangeRateDate: { $ref: '#/components/schemas/NullableCalendarDate' }
+
+    MaturityList:
+      type: object
+      additionalProperties: false
+      required: [ reportingCurrency, items, ladder ]
+      properties:
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Maturity' }
+        ladder:
+          type: array
+          description: The total of each year that has a maturity, earliest first.
+          items: { $ref: '#/components/schemas/MaturityYear' }
+
+    Maturity:
+      type: object
+      additionalProperties: false
+      required:
+        - portfolioId
+        - portfolioName
+        - instrumentId
+        - name
+        - maturityDate
+        - daysToMaturity
+        - isDueSoon
+        - currency
+        - amountLocal
+        - amount
+      properties:
+        portfolioId: { $ref: '#/components/schemas/Uuid' }
+        portfolioName: { type: string }
+        instrumentId: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        maturityDate: { $ref: '#/components/schemas/CalendarDate' }
+        daysToMaturity: { type: integer, description: 0 on the maturity date. }
+        isDueSoon: { type: boolean, description: It matures within 30 days. }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        amountLocal:
+          $ref: '#/components/schemas/Decimal'
+          description: The nominal amount of an instrument priced in percent, otherwise its market value.
+        amount:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: '`amountLocal` in the reporting currency.'
+
+    MaturityYear:
+      type: object
+      additionalProperties: false
+      required: [ year, amount ]
+      properties:
+        year: { type: integer }
+        amount: { $ref: '#/components/schemas/NullableDecimal' }
+
+    TransactionPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor ]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Transaction' }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    Transaction:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - reference
+        - type
+        - tradeDate
+        - valueDate
+        - instrumentId
+        - instrumentName
+        - isin
+        - description
+        - quantity
+        - amount
+        - currency
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        reference: { type: string, description: The booking system's ID. }
+        type: { $ref: '#/components/schemas/TransactionType' }
+        tradeDate: { $ref: '#/components/schemas/CalendarDate' }
+        valueDate: { $ref: '#/components/schemas/CalendarDate' }
+        instrumentId: { type: [ string, 'null' ], format: uuid }
+        instrumentName: { type: [ string, 'null' ] }
+        isin: { type: [ string, 'null' ] }
+        description: { type: [ string, 'null' ] }
+        quantity: { $ref: '#/components/schemas/NullableDecimal' }
+        amount:
+          $ref: '#/components/schemas/Decimal'
+          description: Positive when it adds to the portfolio's cash.
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+
+    ValuationHistory:
+      type: object
+      additionalProperties: false
+      required: [ period, reportingCurrency, returnPercent, points, monthlyReturns, changeBreakdown ]
+      properties:
+        period: { $ref: '#/components/schemas/HistoryPeriod' }
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        returnPercent:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: The time-weighted return over every day of the period, or `null` without a snapshot at its start.
+        points:
+          type: array
+          description: At most 400 daily values, oldest first. They include the first, last, highest and lowest.
+          items: { $ref: '#/components/schemas/ValuePoint' }
+        monthlyReturns:
+          type: array
+          description: |
+            The calendar months of the period and at least the last 12, oldest first, up to the current month.
+            Months before the first snapshot are left out.
+          items: { $ref: '#/components/schemas/MonthlyReturn' }
+        changeBreakdown:
+          description: What changed between the first and last of `points`, or `null` with fewer than two.
+          oneOf:
+            - $ref: '#/components/schemas/ChangeBreakdown'
+            - type: 'null'
+
+    MonthlyReturn:
+      type: object
+      additionalProperties: false
+      required: [ month, returnPercent ]
+      properties:
+        month: { type: string, pattern: '^\d{4}-\d{2}$' }
+        returnPercent: { $ref: '#/components/schemas/NullableDecimal' }
+
+    ChangeBreakdown:
+      type: object
+      description: '`openingValue + netFlows + income + fees + marketsAndCurrencies` is exactly `closingValue`.'
+      additionalProperties: false
+      required: [ openingDate, openingValue, netFlows, income, fees, marketsAndCurrencies, closingDate, closingValue ]
+      properties:
+        openingDate: { $ref: '#/components/schemas/CalendarDate' }
+        openingValue: { $ref: '#/components/schemas/Decimal' }
+        netFlows:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Money paid in less money paid out.
+        income:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Dividends and coupons.
+        fees:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: Negative when fees were charged.
+        marketsAndCurrencies: { $ref: '#/components/schemas/NullableDecimal' }
+        closingDate: { $ref: '#/components/schemas/CalendarDate' }
+        closingValue: { $ref: '#/components/schemas/Decimal' }
 
     DocumentCategory:
       type: string
