@@ -16,6 +16,10 @@ security:
   - activeSession: []
 tags:
   - name: Operations
+  - name: Sign-in
+  - name: Profile
+  - name: 'Staff: clients'
+  - name: 'Staff: audit trail'
   - name: Portfolios
     description: |
       Values are in the client's reporting currency, and are `null` when a rate is missing. Prices, transactions and
@@ -33,6 +37,359 @@ paths:
       security: []
       responses:
         '204': { description: The database answers. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      tags: [ Sign-in ]
+      summary: Open a session with a password or a temporary password
+      description: |
+        An unknown user ID gets the same replies as a known one with a wrong password.
+
+        | Refusal | Cause |
+        | --- | --- |
+        | 401 `invalid_credentials` | A wrong user ID or password, with `attemptsRemaining`. |
+        | 423 `account_locked`, `lockoutKind: password` | The fifth wrong password, and every attempt after it. |
+        | 423 `account_locked`, `lockoutKind: pin` | A correct password, but the PIN is locked or voided and no temporary PIN is live. |
+        | 423 `account_suspended` | A correct password, but staff have suspended the client. |
+        | 429 `rate_limited` | Too many requests from this address, with a `Retry-After` header. |
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInRequest' }
+            example: { externalId: j.whitcombe, password: the-client-password-1 }
+      responses:
+        '200':
+          description: A session that is not yet active.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NewSession' }
+              example:
+                token: 9c1f5e0a7b3d48c2a6e4f8019d2b7c35e1a0f6d4b8c3927e5a1d0c4f7b6e2a38
+                sessionState: pin_required
+                expiresInSeconds: 1800
+                idleTimeoutSeconds: 300
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/pin:
+    post:
+      operationId: submitPin
+      tags: [ Sign-in ]
+      summary: Set the first PIN, or verify a PIN or a temporary PIN
+      description: |
+        In the state `pin_setup_required` it sets the PIN, or refuses `pin` with the field error `repeated_digit`,
+        `sequence` or `unchanged`. In `pin_required` and `active` it verifies the PIN; a temporary PIN leads to
+        `pin_change_required`. A wrong PIN is 422 `incorrect_pin` with `attemptsRemaining`, and the fifth is 423
+        `account_locked`. Any other state is 401 with that state as the code.
+      security: [ { anySession: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinRequest' }
+            example: { pin: '583920' }
+      responses:
+        '200': { $ref: '#/components/responses/SessionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/change-credential:
+    post:
+      operationId: changeCredential
+      tags: [ Sign-in ]
+      summary: Change the password or the PIN
+      description: |
+        An active session must send `currentCredential`. A wrong one is 422 `incorrect_password` or `incorrect_pin`
+        with `attemptsRemaining`, and the fifth is 423 `account_locked`. A session in `password_change_required` or
+        `pin_change_required` changes that kind without it. The client's other sessions are revoked.
+
+        The field errors of `newCredential` are `too_short`, `missing_letter` and `missing_digit` for a password,
+        `not_six_digits`, `repeated_digit` and `sequence` for a PIN, and `unchanged` when it equals the current or
+        the temporary credential.
+      security: [ { anySession: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CredentialChange' }
+            example: { kind: pin, newCredential: '730158', currentCredential: '583920' }
+      responses:
+        '200': { $ref: '#/components/responses/SessionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/recover:
+    post:
+      operationId: requestRecovery
+      tags: [ Sign-in ]
+      summary: Ask for a temporary password or PIN by e-mail
+      description: |
+        The reply is the same whether or not the details match. At most 3 requests per client in 24 hours send mail.
+        Too many requests from one address are 429 `rate_limited`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RecoveryRequest' }
+            example: { externalId: j.whitcombe, dateOfBirth: '1971-09-14', kind: password }
+      responses:
+        '202': { description: 'If the details match, a temporary credential is queued for the registered e-mail address.' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/keep-alive:
+    post:
+      operationId: keepSessionAlive
+      tags: [ Sign-in ]
+      summary: Report activity that made no other request
+      description: Restarts the idle timeout. A session that is already idle gets 401 `pin_required`.
+      responses:
+        '200': { $ref: '#/components/responses/SessionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags: [ Sign-in ]
+      summary: End the session
+      security: [ { anySession: [] } ]
+      responses:
+        '204': { description: The token no longer works. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getProfile
+      tags: [ Profile ]
+      summary: Get the client's name and settings, and the bank's date
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/settings:
+    put:
+      operationId: updateSettings
+      tags: [ Profile ]
+      summary: Change the reporting currency
+      description: A currency outside `availableCurrencies` has the field error `unsupported_currency`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Settings' }
+            example: { reportingCurrency: GBP }
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/security-events:
+    get:
+      operationId: listSecurityEvents
+      tags: [ Profile ]
+      summary: List the client's 50 latest security events, newest first
+      responses:
+        '200':
+          description: Sign-ins, wrong attempts, credential changes and changes of access by staff.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SecurityEventList' }
+              example:
+                items: [ { id: '1042', type: signed_in, occurredAt: '2027-01-08T09:41:00Z' } ]
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients:
+    get:
+      operationId: searchClients
+      tags: [ 'Staff: clients' ]
+      summary: Find clients, in order of client number
+      description: Needs the role `support`.
+      security: [ { staffToken: [ support ] } ]
+      parameters:
+        - name: search
+          in: query
+          description: Part of a name, client number, user ID or e-mail address, in any case.
+          allowReserved: true
+          schema: { type: string, maxLength: 254 }
+          example: whitcombe
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of clients.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClientPage' }
+              example:
+                items:
+                  - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                    externalId: j.whitcombe
+                    clientNumber: '005130'
+                    fullName: James Whitcombe
+                    registeredEmail: james.whitcombe@example.com
+                    dateOfBirth: '1971-09-14'
+                    status: locked
+                    failedPasswordCount: 5
+                    failedPinCount: 0
+                    suspendedAt: null
+                    hasUnsentMail: false
+                    lastSignInAt: '2027-01-06T20:14:00Z'
+                    createdAt: '2026-11-02T10:30:00Z'
+                nextCursor: null
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createClient
+      tags: [ 'Staff: clients' ]
+      summary: Create a client and e-mail their invitation
+      description: |
+        Needs the role `support`. The invitation holds a temporary password, which staff never see. It does not hold
+        the user ID: give that to the client separately. A user ID or client number in use is 409 `conflict`.
+      security: [ { staffToken: [ support ] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewClient' }
+            example:
+              externalId: j.whitcombe
+              clientNumber: '005130'
+              fullName: James Whitcombe
+              registeredEmail: james.whitcombe@example.com
+              dateOfBirth: '1971-09-14'
+      responses:
+        '201': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients/{id}:
+    get:
+      operationId: getClient
+      tags: [ 'Staff: clients' ]
+      summary: View a client
+      description: Needs the role `support`.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: correctClient
+      tags: [ 'Staff: clients' ]
+      summary: Correct a client's details
+      description: |
+        Needs the role `support`. Send only the fields to change. A new e-mail address voids the client's temporary
+        credentials and queued mail, so send a new invitation to a client who has not yet signed in.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClientCorrection' }
+            example: { registeredEmail: james.whitcombe@example.com }
+      responses:
+        '200': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients/{id}/unlock:
+    post:
+      operationId: unlockClient
+      tags: [ 'Staff: clients' ]
+      summary: Clear a lockout and both attempt counters
+      description: Needs the role `support`. The password and the PIN stay as they are, and so does a suspension.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients/{id}/suspend:
+    post:
+      operationId: suspendClient
+      tags: [ 'Staff: clients' ]
+      summary: Suspend a client's online access
+      description: |
+        Needs the role `support`. Revokes the client's sessions, and voids their temporary credentials and queued mail.
+        Payments that they have already submitted stay in the queue.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients/{id}/reactivate:
+    post:
+      operationId: reactivateClient
+      tags: [ 'Staff: clients' ]
+      summary: End a suspension
+      description: Needs the role `support`. A lockout stays as it is.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/clients/{id}/invite:
+    post:
+      operationId: inviteClient
+      tags: [ 'Staff: clients' ]
+      summary: E-mail a new invitation
+      description: |
+        Needs the role `support`. Its temporary password replaces the last one, and does not count towards the client's
+        3 recovery requests. A suspended client is 409 `conflict`.
+      security: [ { staffToken: [ support ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '202': { $ref: '#/components/responses/Client' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/audit-events:
+    get:
+      operationId: searchAuditEvents
+      tags: [ 'Staff: audit trail' ]
+      summary: Search the audit trail, newest first
+      description: Needs the role `support`. An event must match every filter that is given.
+      security: [ { staffToken: [ support ] } ]
+      parameters:
+        - name: clientNumber
+          in: query
+          description: The client whom the event concerns. An unknown number is 404.
+          schema: { type: string, maxLength: 32 }
+          example: '005130'
+        - name: staffName
+          in: query
+          description: The name on the token of the member of staff who acted, in any case.
+          allowReserved: true
+          schema: { type: string, maxLength: 100 }
+        - name: action
+          in: query
+          description: A whole action such as `client.unlocked`, or its subject such as `payment`.
+          schema: { type: string, maxLength: 100 }
+        - name: from
+          in: query
+          description: The first date to include.
+          schema: { $ref: '#/components/schemas/CalendarDate' }
+        - name: to
+          in: query
+          description: The last date to include.
+          schema: { $ref: '#/components/schemas/CalendarDate' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of events.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditEventPage' }
+              example:
+                items:
+                  - id: '1043'
+                    occurredAt: '2027-01-08T10:02:00Z'
+                    action: client.unlocked
+                    actorType: staff
+                    staffName: Priya Shah
+                    clientNumber: '005130'
+                    details: {}
+                nextCursor: null
         default: { $ref: '#/components/responses/Error' }
 
   /dashboard:
@@ -467,6 +824,43 @@ components:
             message: reference is required
             fieldErrors: [ { field: reference, code: required, message: reference is required } ]
             requestId: 5d1f0c52-7a0e-4c8b-9f43-2b6e8d9a1c07
+    SessionStatus:
+      description: The state of the session and the time that it has left.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/SessionStatus' }
+          example: { sessionState: active, expiresInSeconds: 1788, idleTimeoutSeconds: 300 }
+    Profile:
+      description: The signed-in client.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Profile' }
+          example:
+            fullName: James Whitcombe
+            clientNumber: '005130'
+            settings: { reportingCurrency: GBP }
+            availableCurrencies: [ CHF, EUR, GBP, USD ]
+            previousSignInAt: '2027-01-06T20:14:00Z'
+            currentDate: '2027-01-08'
+    Client:
+      description: The client's details and the state of their access.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Client' }
+          example:
+            id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+            externalId: j.whitcombe
+            clientNumber: '005130'
+            fullName: James Whitcombe
+            registeredEmail: james.whitcombe@example.com
+            dateOfBirth: '1971-09-14'
+            status: active
+            failedPasswordCount: 0
+            failedPinCount: 0
+            suspendedAt: null
+            hasUnsentMail: false
+            lastSignInAt: '2027-01-06T20:14:00Z'
+            createdAt: '2026-11-02T10:30:00Z'
     Maturities:
       description: The maturities, earliest first.
       content:
@@ -652,6 +1046,226 @@ components:
           description: With `import_rejected`, the first 100 errors.
           items: { $ref: '#/components/schemas/RowError' }
         rowErrorCount: { type: integer, description: 'With `import_rejected`, the total number of errors.' }
+
+    SignInRequest:
+      type: object
+      additionalProperties: false
+      required: [ externalId, password ]
+      properties:
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 128
+          description: The user ID. Case and surrounding spaces are ignored.
+        password: { type: string, minLength: 1, maxLength: 128 }
+
+    NewSession:
+      type: object
+      additionalProperties: false
+      required: [ token, sessionState, expiresInSeconds, idleTimeoutSeconds ]
+      properties:
+        token: { type: string, description: The bearer token of every later request. }
+        sessionState: { $ref: '#/components/schemas/SessionState' }
+        expiresInSeconds: { type: integer, description: 'The time until the session ends, whatever the activity.' }
+        idleTimeoutSeconds: { type: integer, description: The time without activity that locks the session. }
+
+    SessionStatus:
+      type: object
+      additionalProperties: false
+      required: [ sessionState, expiresInSeconds, idleTimeoutSeconds ]
+      properties:
+        sessionState: { $ref: '#/components/schemas/SessionState' }
+        expiresInSeconds: { type: integer, description: 'The time until the session ends, whatever the activity.' }
+        idleTimeoutSeconds: { type: integer, description: The time without activity that locks the session. }
+
+    PinRequest:
+      type: object
+      additionalProperties: false
+      required: [ pin ]
+      properties:
+        pin: { type: string, pattern: '^\d{6}$', maxLength: 6 }
+
+    CredentialChange:
+      type: object
+      additionalProperties: false
+      required: [ kind, newCredential ]
+      properties:
+        kind: { $ref: '#/components/schemas/CredentialKind' }
+        newCredential: { type: string, maxLength: 128 }
+        currentCredential: { type: string, minLength: 1, maxLength: 128 }
+
+    RecoveryRequest:
+      type: object
+      additionalProperties: false
+      required: [ externalId, dateOfBirth, kind ]
+      properties:
+        externalId: { type: string, minLength: 1, maxLength: 128 }
+        dateOfBirth: { $ref: '#/components/schemas/CalendarDate' }
+        kind: { $ref: '#/components/schemas/CredentialKind' }
+
+    Settings:
+      type: object
+      additionalProperties: false
+      required: [ reportingCurrency ]
+      properties:
+        reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+
+    Profile:
+      type: object
+      additionalProperties: false
+      required: [ fullName, clientNumber, settings, availableCurrencies, previousSignInAt, currentDate ]
+      properties:
+        fullName: { type: string }
+        clientNumber: { type: string }
+        settings: { $ref: '#/components/schemas/Settings' }
+        availableCurrencies:
+          type: array
+          description: The currencies that can be chosen for reporting.
+          items: { $ref: '#/components/schemas/CurrencyCode' }
+        previousSignInAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+          description: The sign-in before this session's, or `null` in the first session.
+        currentDate: { $ref: '#/components/schemas/CalendarDate' }
+
+    SecurityEventType:
+      type: string
+      enum:
+        - signed_in
+        - signed_out
+        - password_rejected
+        - pin_rejected
+        - password_changed
+        - pin_created
+        - pin_changed
+        - temporary_password_requested
+        - temporary_pin_requested
+        - temporary_password_used
+        - temporary_pin_used
+        - locked
+        - unlocked
+        - suspended
+        - reactivated
+        - invited
+        - details_corrected
+
+    SecurityEvent:
+      type: object
+      additionalProperties: false
+      required: [ id, type, occurredAt ]
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/SecurityEventType' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+
+    SecurityEventList:
+      type: object
+      additionalProperties: false
+      required: [ items ]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/SecurityEvent' }
+
+    ClientExternalId:
+      type: string
+      description: The user ID that the client types, of letters, digits and `._@+-`. Unique without regard to case.
+      pattern: '^\s*[A-Za-z0-9][A-Za-z0-9._@+-]*\s*$'
+      maxLength: 64
+
+    ClientNumberInput:
+      type: string
+      description: The booking system's client number, with its leading zeros.
+      pattern: '^\s*[A-Za-z0-9][A-Za-z0-9._/-]*\s*$'
+      maxLength: 32
+
+    ClientFullName:
+      type: string
+      pattern: '\S'
+      maxLength: 140
+
+    ClientEmail:
+      type: string
+      format: email
+      maxLength: 254
+
+    NewClient:
+      type: object
+      additionalProperties: false
+      required: [ externalId, clientNumber, fullName, registeredEmail, dateOfBirth ]
+      properties:
+        externalId: { $ref: '#/components/schemas/ClientExternalId' }
+        clientNumber: { $ref: '#/components/schemas/ClientNumberInput' }
+        fullName: { $ref: '#/components/schemas/ClientFullName' }
+        registeredEmail: { $ref: '#/components/schemas/ClientEmail' }
+        dateOfBirth: { $ref: '#/components/schemas/CalendarDate' }
+
+    ClientCorrection:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        externalId: { $ref: '#/components/schemas/ClientExternalId' }
+        clientNumber: { $ref: '#/components/schemas/ClientNumberInput' }
+        fullName: { $ref: '#/components/schemas/ClientFullName' }
+        registeredEmail: { $ref: '#/components/schemas/ClientEmail' }
+        dateOfBirth: { $ref: '#/components/schemas/CalendarDate' }
+
+    ClientStatus:
+      type: string
+      description: '`tempCredential` means that the client has yet to set a password, or to replace a voided credential.'
+      enum: [ active, locked, tempCredential ]
+
+    Client:
+      type: object
+      additionalProperties: false
+      required: [ id, externalId, clientNumber, fullName, registeredEmail, dateOfBirth, status, failedPasswordCount, failedPinCount, suspendedAt, hasUnsentMail, lastSignInAt, createdAt ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        externalId: { type: string }
+        clientNumber: { type: string }
+        fullName: { type: string }
+        registeredEmail: { type: string }
+        dateOfBirth: { $ref: '#/components/schemas/CalendarDate' }
+        status: { $ref: '#/components/schemas/ClientStatus' }
+        failedPasswordCount: { type: integer }
+        failedPinCount: { type: integer }
+        suspendedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        hasUnsentMail: { type: boolean, description: The mail server has yet to accept an invitation or a temporary credential. }
+        lastSignInAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+
+    ClientPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor ]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Client' }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    AuditEvent:
+      type: object
+      additionalProperties: false
+      required: [ id, occurredAt, action, actorType, staffName, clientNumber, details ]
+      properties:
+        id: { type: string }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        action: { type: string }
+        actorType: { type: string, enum: [ client, staff, system ] }
+        staffName: { type: [ string, 'null' ] }
+        clientNumber: { type: [ string, 'null' ] }
+        details: { type: object, additionalProperties: true }
+
+    AuditEventPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor ]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/AuditEvent' }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
 
     AssetClass:
       type: string
