@@ -25,6 +25,8 @@ tags:
       Values are in the client's reporting currency, and are `null` when a rate is missing. Prices, transactions and
       fields that end in `Local` are in their own `currency`. A closed portfolio, or another client's, gives 404.
   - name: Performance
+  - name: Payments
+  - name: 'Staff: payments'
   - name: Documents
   - name: 'Staff: documents'
 paths:
@@ -625,6 +627,325 @@ paths:
         '200': { $ref: '#/components/responses/History' }
         default: { $ref: '#/components/responses/Error' }
 
+  /cash-accounts:
+    get:
+      operationId: listCashAccounts
+      tags: [ Payments ]
+      summary: List the open cash accounts, and the dates on which a payment can execute
+      responses:
+        '200':
+          description: GBP accounts first, then by currency and by available cash, largest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CashAccountList' }
+              example:
+                items:
+                  - id: 7c1d5e90-2b3a-4f68-8d41-9e0a6b5c4d32
+                    portfolioName: Global Growth
+                    currency: GBP
+                    accountEnding: '4417'
+                    availableCash: '86420.15'
+                    paymentCurrencies: [ GBP, EUR, USD ]
+                earliestExecutionDate: '2027-01-08'
+                latestExecutionDate: '2027-04-08'
+        default: { $ref: '#/components/responses/Error' }
+
+  /cash-accounts/{id}/available:
+    get:
+      operationId: getAvailableCash
+      tags: [ Payments ]
+      summary: Get an account's available cash and how it is made up
+      description: The app polls this operation, so it does not extend the session.
+      x-session-activity: false
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200':
+          description: '`availableCash` = `ledgerBalance` − `reservedAmount` − `openPaymentsAmount`.'
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AvailableCash' }
+              example:
+                availableCash: '3500.00'
+                currency: GBP
+                ledgerBalance: '5000.00'
+                reservedAmount: '500.00'
+                openPaymentsAmount: '1000.00'
+        default: { $ref: '#/components/responses/Error' }
+
+  /beneficiaries:
+    get:
+      operationId: listBeneficiaries
+      tags: [ Payments ]
+      summary: List the saved beneficiaries
+      responses:
+        '200':
+          description: Sorted by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BeneficiaryList' }
+              example:
+                items:
+                  - { id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f, name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createBeneficiary
+      tags: [ Payments ]
+      summary: Save a beneficiary
+      description: Repeating the request returns the beneficiary that the first request saved.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BeneficiaryInput' }
+            example: { name: Orchard Gallery Ltd, sortCode: 40-12-76, accountNumber: '31926819' }
+      responses:
+        '201': { $ref: '#/components/responses/Beneficiary' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /beneficiaries/{id}:
+    put:
+      operationId: updateBeneficiary
+      tags: [ Payments ]
+      summary: Replace a beneficiary's details
+      description: Existing payments keep their own copy. Details equal to another beneficiary's give `name` the code `duplicate`.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BeneficiaryInput' }
+            example: { name: Atelier Morel, iban: FR14 2004 1010 0505 0001 3M02 606 }
+      responses:
+        '200': { $ref: '#/components/responses/Beneficiary' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteBeneficiary
+      tags: [ Payments ]
+      summary: Delete a beneficiary
+      description: Existing payments keep their own copy of its details.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '204': { description: The beneficiary is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payments:
+    get:
+      operationId: listPayments
+      tags: [ Payments ]
+      summary: List the client's payments
+      parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
+      responses:
+        '200':
+          description: Open payments, then completed ones, each by execution date, latest first. Drafts are not listed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentPage' }
+              example:
+                items:
+                  - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                    status: submitted
+                    beneficiaryName: Orchard Gallery Ltd
+                    amount: '12500.00'
+                    currency: GBP
+                    reference: INV 2291
+                    executionDate: '2027-01-11'
+                nextCursor: null
+                currentDate: '2027-01-08'
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPayment
+      tags: [ Payments ]
+      summary: Create a draft payment
+      description: A draft holds no cash, is not listed and expires after 30 minutes.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentInput' }
+            example:
+              cashAccountId: 7c1d5e90-2b3a-4f68-8d41-9e0a6b5c4d32
+              beneficiaryId: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f
+              amount: '12500.00'
+              currency: GBP
+              reference: INV 2291
+              executionDate: '2027-01-11'
+      responses:
+        '201': { $ref: '#/components/responses/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      tags: [ Payments ]
+      summary: Get a payment or a draft
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payments/{id}/submit:
+    post:
+      operationId: submitPayment
+      tags: [ Payments ]
+      summary: Submit a draft with the PIN
+      description: |
+        Validates the draft again, with the field error codes of `PaymentInput`. An account that has closed or changed
+        owner gives `cashAccountId` the code `account_unavailable`. Repeating the request returns the same payment.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentSubmission' }
+            example: { pin: '582047' }
+      responses:
+        '200': { $ref: '#/components/responses/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payments/{id}/cancel:
+    post:
+      operationId: cancelPayment
+      tags: [ Payments ]
+      summary: Cancel a submitted payment before its execution date
+      description: Repeating the request returns the cancelled payment.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /payments/{id}/confirmation:
+    get:
+      operationId: getPaymentConfirmation
+      tags: [ Payments ]
+      summary: Download the confirmation of an executed payment
+      description: A payment in any other status gives `conflict`.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200':
+          description: A one-page PDF.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/payment-notice-seen:
+    post:
+      operationId: markPaymentNoticeSeen
+      tags: [ Payments ]
+      summary: Record that the client dismissed a payment notice
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentNoticeDismissal' }
+            example: { version: 1 }
+      responses:
+        '204': { description: That version and earlier ones are not shown again. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/payments:
+    get:
+      operationId: listPaymentQueue
+      tags: [ 'Staff: payments' ]
+      summary: List payments by due date
+      description: Needs the role `approver`.
+      security: [ { staffToken: [ approver ] } ]
+      parameters:
+        - name: status
+          in: query
+          description: '`submitted` lists the payments that are not due yet.'
+          schema:
+            type: string
+            enum: [ submitted, pending_approval, executed, rejected, cancelled ]
+            default: pending_approval
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: By execution date and then by submission time, earliest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StaffPaymentPage' }
+              example: { items: [], nextCursor: null }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/payments/{id}:
+    get:
+      operationId: getStaffPayment
+      tags: [ 'Staff: payments' ]
+      summary: Get a payment with its flags and history
+      description: Needs the role `approver`.
+      security: [ { staffToken: [ approver ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { $ref: '#/components/responses/StaffPayment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/payments/{id}/execute:
+    post:
+      operationId: executePayment
+      tags: [ 'Staff: payments' ]
+      summary: Record that a pending payment was booked in the booking system
+      description: |
+        Needs the role `approver`. The same member of staff may repeat the same request. Anyone else, or other values,
+        get `invalid_transition`, because the payment may have been booked twice.
+      security: [ { staffToken: [ approver ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentExecution' }
+            example: { bookedAt: '2027-01-11T16:00:00Z' }
+      responses:
+        '200': { $ref: '#/components/responses/StaffPayment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/payments/{id}/reject:
+    post:
+      operationId: rejectPayment
+      tags: [ 'Staff: payments' ]
+      summary: Reject a pending payment
+      description: Needs the role `approver`. The same member of staff may repeat the same request.
+      security: [ { staffToken: [ approver ] } ]
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentRejection' }
+            example: { reason: The beneficiary's bank reports that this account is closed. }
+      responses:
+        '200': { $ref: '#/components/responses/StaffPayment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/payment-notices:
+    post:
+      operationId: publishPaymentNotice
+      tags: [ 'Staff: payments' ]
+      summary: Publish a new version of the payment notice
+      description: Needs the role `publisher`. Text equal to the latest version's returns that version.
+      security: [ { staffToken: [ publisher ] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentNoticeInput' }
+            example:
+              title: Payments have been updated
+              highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
+      responses:
+        '201':
+          description: Each client sees it once, on opening Payments.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentNotice' }
+              example:
+                version: 2
+                title: Payments have been updated
+                highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
+        default: { $ref: '#/components/responses/Error' }
+
   /documents:
     get:
       operationId: listDocuments
@@ -904,6 +1225,64 @@ components:
               marketsAndCurrencies: '2750.00'
               closingDate: '2027-01-07'
               closingValue: '103000.00'
+    Beneficiary:
+      description: The beneficiary, with its bank details in canonical form.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Beneficiary' }
+          example: { id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f, name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+    Payment:
+      description: The payment in its current status.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Payment' }
+          example:
+            id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+            status: submitted
+            cashAccountId: 7c1d5e90-2b3a-4f68-8d41-9e0a6b5c4d32
+            portfolioName: Global Growth
+            accountEnding: '4417'
+            beneficiaryId: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f
+            beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+            amount: '12500.00'
+            currency: GBP
+            debitAmount: '12500.00'
+            debitCurrency: GBP
+            isDebitIndicative: false
+            exchangeRate: null
+            reference: INV 2291
+            executionDate: '2027-01-11'
+            cancellableUntil: '2027-01-10'
+            rejectReason: null
+            warnings: []
+            history: [ { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z' } ]
+            createdAt: '2027-01-08T09:40:12.000Z'
+            currentDate: '2027-01-08'
+    StaffPayment:
+      description: The payment in its current status.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/StaffPayment' }
+          example:
+            id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+            status: pending_approval
+            flags: [ first_payment ]
+            clientNumber: '004217'
+            clientName: Eleanor Hartley
+            debitAccount: { accountId: A-1001-GBP, ibanOrAccount: '20004417' }
+            beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+            amount: '12500.00'
+            currency: GBP
+            debitAmount: '12500.00'
+            debitCurrency: GBP
+            isDebitIndicative: false
+            reference: INV 2291
+            executionDate: '2027-01-11'
+            bookedAt: null
+            rejectReason: null
+            history:
+              - { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z', actorType: client, staffName: null }
+              - { status: pending_approval, occurredAt: '2027-01-11T00:00:00.000Z', actorType: system, staffName: null }
   schemas:
     Uuid:
       type: string
@@ -1665,6 +2044,310 @@ components:
         marketsAndCurrencies: { $ref: '#/components/schemas/NullableDecimal' }
         closingDate: { $ref: '#/components/schemas/CalendarDate' }
         closingValue: { $ref: '#/components/schemas/Decimal' }
+
+    CashAccount:
+      type: object
+      additionalProperties: false
+      required: [ id, portfolioName, currency, accountEnding, availableCash, paymentCurrencies ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        portfolioName: { type: string }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        accountEnding: { type: string, description: The last four characters of the account number or IBAN. }
+        availableCash: { $ref: '#/components/schemas/Decimal' }
+        paymentCurrencies:
+          type: array
+          description: The account's currency, then those that it has a fresh exchange rate with.
+          items: { $ref: '#/components/schemas/CurrencyCode' }
+
+    CashAccountList:
+      type: object
+      additionalProperties: false
+      required: [ items, earliestExecutionDate, latestExecutionDate ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CashAccount' } }
+        earliestExecutionDate: { $ref: '#/components/schemas/CalendarDate' }
+        latestExecutionDate: { $ref: '#/components/schemas/CalendarDate' }
+
+    AvailableCash:
+      type: object
+      additionalProperties: false
+      required: [ availableCash, currency, ledgerBalance, reservedAmount, openPaymentsAmount ]
+      properties:
+        availableCash: { $ref: '#/components/schemas/Decimal' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        ledgerBalance: { $ref: '#/components/schemas/Decimal' }
+        reservedAmount: { $ref: '#/components/schemas/Decimal' }
+        openPaymentsAmount:
+          $ref: '#/components/schemas/Decimal'
+          description: The debits of the account's `submitted` and `pending_approval` payments.
+
+    BeneficiaryInput:
+      type: object
+      additionalProperties: false
+      description: |
+        Either `sortCode` and `accountNumber`, or `iban`. Bank details may have any separators and any case.
+
+        | Field | Error codes |
+        | --- | --- |
+        | `name` | `required`, `too_long` (over 70 characters), `invalid_characters` (control characters) |
+        | `sortCode`, `accountNumber` | `required`, `invalid` (not 6 and 8 digits) |
+        | `iban` | `unknown_country`, `invalid_length`, `invalid` (structure or check digits), `conflicting` (given with a sort code or account number) |
+        | `bic` | `required` (for an IBAN outside SEPA), `invalid` |
+      required: [ name ]
+      properties:
+        name: { type: string, maxLength: 500 }
+        sortCode: { type: [ string, 'null' ], maxLength: 100 }
+        accountNumber: { type: [ string, 'null' ], maxLength: 100 }
+        iban: { type: [ string, 'null' ], maxLength: 100 }
+        bic: { type: [ string, 'null' ], maxLength: 100 }
+
+    BeneficiaryDetails:
+      type: object
+      additionalProperties: false
+      required: [ name, sortCode, accountNumber, iban, bic ]
+      properties:
+        name: { type: string }
+        sortCode: { type: [ string, 'null' ] }
+        accountNumber: { type: [ string, 'null' ] }
+        iban: { type: [ string, 'null' ] }
+        bic: { type: [ string, 'null' ] }
+
+    Beneficiary:
+      type: object
+      additionalProperties: false
+      required: [ id, name, sortCode, accountNumber, iban, bic ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        sortCode: { type: [ string, 'null' ] }
+        accountNumber: { type: [ string, 'null' ] }
+        iban: { type: [ string, 'null' ] }
+        bic: { type: [ string, 'null' ] }
+
+    BeneficiaryList:
+      type: object
+      additionalProperties: false
+      required: [ items ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Beneficiary' } }
+
+    PaymentStatus:
+      type: string
+      enum: [ draft, submitted, pending_approval, executed, rejected, cancelled ]
+
+    PaymentInput:
+      type: object
+      additionalProperties: false
+      description: |
+        Either `beneficiaryId` or `beneficiary`. A refusal names every field whose value is at fault. Its `code` is
+        `insufficient_funds` when that is the only fault.
+
+        | Field | Error codes |
+        | --- | --- |
+        | `beneficiaryId` | `required`, `conflicting` (given with `beneficiary`) |
+        | `beneficiary.*` | those of `BeneficiaryInput` |
+        | `amount` | `invalid`, `not_positive`, `too_many_decimals`, `insufficient_funds` |
+        | `currency` | `invalid`, `rate_unavailable` |
+        | `reference` | `required`, `too_long` (over 18 characters), `invalid_characters` |
+        | `executionDate` | `invalid`, `in_past`, `too_far_ahead` (over 90 days) |
+      required: [ cashAccountId, amount, currency, reference, executionDate ]
+      properties:
+        cashAccountId: { $ref: '#/components/schemas/Uuid' }
+        beneficiaryId: { $ref: '#/components/schemas/Uuid' }
+        beneficiary: { $ref: '#/components/schemas/BeneficiaryInput' }
+        shouldSaveBeneficiary: { type: boolean, description: Saves `beneficiary` when the payment is submitted. }
+        amount: { type: string, maxLength: 40, description: 'A decimal string, such as `8000.50`.' }
+        currency: { type: string, maxLength: 40, description: An ISO 4217 code. }
+        reference: { type: string, maxLength: 500, description: "Letters, digits, spaces and `/-?:().,'+&`." }
+        executionDate: { type: string, maxLength: 40, description: '`YYYY-MM-DD`.' }
+
+    PaymentSubmission:
+      type: object
+      additionalProperties: false
+      required: [ pin ]
+      properties:
+        pin: { type: string, pattern: '^\d{6}$', maxLength: 6 }
+
+    PaymentWarning:
+      type: string
+      description: |
+        - `first_payment`: the client has no open or executed payment to these bank details.
+        - `possible_duplicate`: the client submitted the same amount to them within 24 hours.
+      enum: [ first_payment, possible_duplicate ]
+
+    PaymentEvent:
+      type: object
+      additionalProperties: false
+      required: [ status, occurredAt ]
+      properties:
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+
+    Payment:
+      type: object
+      additionalProperties: false
+      required: [ id, status, cashAccountId, portfolioName, accountEnding, beneficiaryId, beneficiary, amount, currency, debitAmount, debitCurrency, isDebitIndicative, exchangeRate, reference, executionDate, cancellableUntil, rejectReason, warnings, history, createdAt, currentDate ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        cashAccountId: { $ref: '#/components/schemas/Uuid' }
+        portfolioName: { type: [ string, 'null' ], description: '`null` once the account belongs to another client.' }
+        accountEnding: { type: string }
+        beneficiaryId: { type: [ string, 'null' ], format: uuid, description: '`null` if the beneficiary was never saved, or is deleted.' }
+        beneficiary: { $ref: '#/components/schemas/BeneficiaryDetails' }
+        amount: { $ref: '#/components/schemas/Decimal' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        debitAmount: { $ref: '#/components/schemas/Decimal' }
+        debitCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        isDebitIndicative: { type: boolean, description: True for a converted debit until staff give the final one. }
+        exchangeRate:
+          $ref: '#/components/schemas/NullableDecimal'
+          description: '`debitAmount` ÷ `amount` to five significant digits, or `null` without a conversion.'
+        reference: { type: string }
+        executionDate: { $ref: '#/components/schemas/CalendarDate' }
+        cancellableUntil:
+          $ref: '#/components/schemas/NullableCalendarDate'
+          description: The last day on which the payment, or the draft once submitted, can be cancelled. `null` if it cannot.
+        rejectReason: { type: [ string, 'null' ] }
+        warnings: { type: array, description: Only a draft has warnings., items: { $ref: '#/components/schemas/PaymentWarning' } }
+        history: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/PaymentEvent' } }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        currentDate: { $ref: '#/components/schemas/CalendarDate' }
+
+    PaymentSummary:
+      type: object
+      additionalProperties: false
+      required: [ id, status, beneficiaryName, amount, currency, reference, executionDate ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        beneficiaryName: { type: string }
+        amount: { $ref: '#/components/schemas/Decimal' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        reference: { type: string }
+        executionDate: { $ref: '#/components/schemas/CalendarDate' }
+
+    PaymentPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor, currentDate ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PaymentSummary' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        currentDate: { $ref: '#/components/schemas/CalendarDate' }
+
+    PaymentFlag:
+      type: string
+      description: |
+        - `first_payment`: the bank has executed no payment from this client to these bank details.
+        - `possible_duplicate`: the client submitted the same amount to them within 24 hours of this payment.
+        - `recent_recovery`: a credential was recovered in the 72 hours before submission, or since.
+        - `insufficient_funds`: the balance does not cover this payment after the account's payments that are due before it.
+        - `account_unavailable`: the debit account has closed or belongs to another client.
+        - `client_suspended`: staff have suspended the client.
+      enum: [ first_payment, possible_duplicate, recent_recovery, insufficient_funds, account_unavailable, client_suspended ]
+
+    StaffPaymentEvent:
+      type: object
+      additionalProperties: false
+      required: [ status, occurredAt, actorType, staffName ]
+      properties:
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        actorType: { type: string, enum: [ client, staff, system ] }
+        staffName: { type: [ string, 'null' ] }
+
+    DebitAccount:
+      type: object
+      additionalProperties: false
+      required: [ accountId, ibanOrAccount ]
+      properties:
+        accountId: { type: string, description: The booking system's ID. }
+        ibanOrAccount: { type: string }
+
+    StaffPayment:
+      type: object
+      additionalProperties: false
+      required: [ id, status, flags, clientNumber, clientName, debitAccount, beneficiary, amount, currency, debitAmount, debitCurrency, isDebitIndicative, reference, executionDate, bookedAt, rejectReason, history ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        flags: { type: array, description: Only an open payment has flags., items: { $ref: '#/components/schemas/PaymentFlag' } }
+        clientNumber: { type: string }
+        clientName: { type: string }
+        debitAccount: { $ref: '#/components/schemas/DebitAccount' }
+        beneficiary: { $ref: '#/components/schemas/BeneficiaryDetails' }
+        amount: { $ref: '#/components/schemas/Decimal' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        debitAmount: { $ref: '#/components/schemas/Decimal' }
+        debitCurrency: { $ref: '#/components/schemas/CurrencyCode' }
+        isDebitIndicative: { type: boolean }
+        reference: { type: string }
+        executionDate: { $ref: '#/components/schemas/CalendarDate' }
+        bookedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        rejectReason: { type: [ string, 'null' ] }
+        history: { type: array, items: { $ref: '#/components/schemas/StaffPaymentEvent' } }
+
+    StaffPaymentPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StaffPayment' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    PaymentExecution:
+      type: object
+      additionalProperties: false
+      properties:
+        bookedAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: 'When the booking system debited the account; now by default. Error codes: `in_future`, `before_submission`.'
+        debitAmount:
+          type: string
+          maxLength: 40
+          description: The final debit of a converted payment. Without a conversion, any value but `amount` has the code `conflicting`.
+
+    PaymentRejection:
+      type: object
+      additionalProperties: false
+      required: [ reason ]
+      properties:
+        reason: { type: string, pattern: '\S', maxLength: 300, description: The client reads this text. }
+
+    PaymentNoticeHighlight:
+      type: object
+      additionalProperties: false
+      required: [ icon, title, description ]
+      properties:
+        icon: { type: string, enum: [ balance, people, calendar, international, security, information ] }
+        title: { type: string, pattern: '\S', maxLength: 60 }
+        description: { type: string, pattern: '\S', maxLength: 200 }
+
+    PaymentNoticeInput:
+      type: object
+      additionalProperties: false
+      required: [ title, highlights ]
+      properties:
+        title: { type: string, pattern: '\S', maxLength: 60 }
+        highlights: { type: array, minItems: 1, maxItems: 4, items: { $ref: '#/components/schemas/PaymentNoticeHighlight' } }
+
+    PaymentNotice:
+      type: object
+      additionalProperties: false
+      required: [ version, title, highlights ]
+      properties:
+        version: { type: integer }
+        title: { type: string }
+        highlights: { type: array, items: { $ref: '#/components/schemas/PaymentNoticeHighlight' } }
+
+    PaymentNoticeDismissal:
+      type: object
+      additionalProperties: false
+      required: [ version ]
+      properties:
+        version: { type: integer, minimum: 1, maximum: 1000000 }
 
     DocumentCategory:
       type: string
