@@ -17,7 +17,7 @@ export type MainTabParamList = {
 /** The props of a screen in a tab's stack, which may also navigate to the other tabs. */
 type TabStackScreenProps<
   ParamList extends ParamListBase,
-  Name extends keyof ParamList,
+  Name extends keyof ParamList & string,
 > = CompositeScreenProps<NativeStackScreenProps<ParamList, Name>, BottomTabScreenProps<MainTabParamList>>;
 
 export type DashboardScreenProps<Name extends keyof DashboardStackParamList> = TabStackScreenProps<
