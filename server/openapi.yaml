@@ -29,6 +29,8 @@ tags:
   - name: 'Staff: payments'
   - name: Documents
   - name: 'Staff: documents'
+  - name: 'Staff: imports'
+    description: Loads the booking system's files and exchange rates.
 paths:
   /health:
     get:
@@ -1073,6 +1075,88 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StaffDocument' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/imports:
+    post:
+      operationId: createImport
+      tags: [ 'Staff: imports' ]
+      summary: Import booking files
+      description: |
+        Needs the role `importer`. Send one or more UTF-8 CSV files, 250 MB at most in total. All of them are
+        loaded in one transaction, or none is. Repeating an import changes nothing; to correct one, import again.
+
+        A refusal is 422 `import_rejected`, with the first 100 `rowErrors` and their total in `rowErrorCount`.
+        A `businessDate` or `extractedAt` in the future is 422 `validation_failed` with the field code `in_future`.
+      security: [ { staffToken: [ importer ] } ]
+      x-max-upload-bytes: 250000000
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportRequest' }
+            example:
+              businessDate: '2027-01-07'
+              extractedAt: '2027-01-07T18:00:00Z'
+              dryRun: 'true'
+      responses:
+        '200':
+          description: What the import changed or, with `dryRun`, what it would change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportReport' }
+              example:
+                id: 8c0f6a52-41d7-4b0e-9a3c-5e2d7f1b6c94
+                status: applied
+                businessDate: '2027-01-07'
+                extractedAt: '2027-01-07T18:00:00.000Z'
+                finishedAt: '2027-01-07T19:02:11.000Z'
+                staffName: Priya Shah
+                isForced: false
+                files:
+                  - { file: positions, rowCount: 61, addedCount: 1, changedCount: 59, removedCount: 1, ignoredColumns: [ desk ] }
+                largestMoves:
+                  - portfolioId: P-1001
+                    name: Global Growth
+                    clientNumber: '004217'
+                    currency: GBP
+                    valueBefore: '1000000.00'
+                    valueAfter: '1012500.00'
+                    changePercent: '1.25'
+                rowErrors: []
+                rowErrorCount: 0
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: listImports
+      tags: [ 'Staff: imports' ]
+      summary: List past imports, newest first
+      description: Needs the role `importer`. Dry runs and rejected imports are listed too.
+      security: [ { staffToken: [ importer ] } ]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the import history.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportPage' }
+              example:
+                items:
+                  - id: 2b9e4d17-6c3a-4f58-8d01-7a5c9e3f2b46
+                    status: rejected
+                    businessDate: '2027-01-07'
+                    extractedAt: '2027-01-07T18:00:00.000Z'
+                    finishedAt: '2027-01-07T18:55:40.000Z'
+                    staffName: Priya Shah
+                    isForced: false
+                    files:
+                      - { file: positions, rowCount: 61, addedCount: 0, changedCount: 0, removedCount: 0, ignoredColumns: [] }
+                    largestMoves: []
+                    rowErrors:
+                      - { file: positions, line: 14, column: price_date, value: '2027-01-08', message: price_date is after businessDate=2027-01-07 }
+                    rowErrorCount: 1
+                nextCursor: null
         default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
@@ -2459,4 +2543,123 @@ components:
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/StaffDocument' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    ImportFileName:
+      type: string
+      enum: [ portfolios, instruments, positions, cash_accounts, transactions, snapshots, fx_rates, ecb_rates ]
+
+    ImportRequest:
+      type: object
+      additionalProperties: false
+      required: [ businessDate, extractedAt ]
+      properties:
+        businessDate:
+          $ref: '#/components/schemas/CalendarDate'
+          description: The day whose closing positions and balances the files hold.
+        extractedAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: When the booking system wrote the files. Payments booked later are deducted from their balances.
+        dryRun:
+          type: string
+          enum: [ 'false', 'true' ]
+          description: Check the files and report, but load nothing.
+        force:
+          type: string
+          enum: [ 'false', 'true' ]
+          description: Accept positions that vanish without a transaction, and changes of owner.
+        portfolios:
+          type: string
+          format: binary
+          description: 'portfolio_id, client_number, name, base_currency, mandate. Optional: closed_date.'
+        instruments:
+          type: string
+          format: binary
+          description: 'instrument_id, name, asset_class, currency. Optional: isin, price_unit, maturity_date, coupon_rate.'
+        positions:
+          type: string
+          format: binary
+          description: 'portfolio_id, instrument_id, quantity, price, price_date, market_value_local, cost_local. Optional: accrued_interest.'
+        cash_accounts:
+          type: string
+          format: binary
+          description: 'account_id, portfolio_id, currency, ledger_balance, iban_or_account. Optional: reserved_amount, closed_date.'
+        transactions:
+          type: string
+          format: binary
+          description: 'transaction_id, portfolio_id, type, trade_date, value_date, amount, currency. Optional: instrument_id, booking_date, quantity, description, is_cancelled.'
+        snapshots:
+          type: string
+          format: binary
+          description: portfolio_id, date, value_base, net_flows_base.
+        fx_rates:
+          type: string
+          format: binary
+          description: date, currency, per_eur.
+        ecb_rates:
+          type: string
+          format: binary
+          description: The European Central Bank's `eurofxref.csv` or `eurofxref-hist.csv`, as published.
+
+    ImportFileReport:
+      type: object
+      additionalProperties: false
+      required: [ file, rowCount, addedCount, changedCount, removedCount, ignoredColumns ]
+      properties:
+        file: { $ref: '#/components/schemas/ImportFileName' }
+        rowCount: { type: integer, description: 'The rows read. For `ecb_rates`, the rates read.' }
+        addedCount: { type: integer }
+        changedCount: { type: integer }
+        removedCount: { type: integer }
+        ignoredColumns:
+          type: array
+          description: Headers that name no column of this file. Look here for a misspelt optional column.
+          items: { type: string }
+
+    PortfolioMove:
+      type: object
+      additionalProperties: false
+      required: [ portfolioId, name, clientNumber, currency, valueBefore, valueAfter, changePercent ]
+      properties:
+        portfolioId: { type: string, description: The booking system's ID. }
+        name: { type: string }
+        clientNumber: { type: string }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        valueBefore: { $ref: '#/components/schemas/NullableDecimal' }
+        valueAfter: { $ref: '#/components/schemas/Decimal' }
+        changePercent: { $ref: '#/components/schemas/NullableDecimal' }
+
+    ImportReport:
+      type: object
+      additionalProperties: false
+      required: [ id, status, businessDate, extractedAt, finishedAt, staffName, isForced, files, largestMoves, rowErrors, rowErrorCount ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        status: { type: string, enum: [ applied, dry_run, rejected ] }
+        businessDate: { $ref: '#/components/schemas/CalendarDate' }
+        extractedAt: { $ref: '#/components/schemas/Timestamp' }
+        finishedAt: { $ref: '#/components/schemas/Timestamp' }
+        staffName: { type: string }
+        isForced: { type: boolean }
+        files:
+          type: array
+          items: { $ref: '#/components/schemas/ImportFileReport' }
+        largestMoves:
+          type: array
+          description: The 10 portfolios whose latest value moves by the largest percentage.
+          items: { $ref: '#/components/schemas/PortfolioMove' }
+        rowErrors:
+          type: array
+          description: The first 100 errors of a rejected import. Otherwise, those that `force` overrode.
+          items: { $ref: '#/components/schemas/RowError' }
+        rowErrorCount: { type: integer }
+
+    ImportPage:
+      type: object
+      additionalProperties: false
+      required: [ items, nextCursor ]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ImportReport' }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
