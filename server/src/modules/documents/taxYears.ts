@@ -1,0 +1,19 @@
+import type { CalendarDate } from '../../calendar/calendarDates.js';
+
+const FIRST_MONTH_AND_DAY = '04-06';
+
+/** Formats 2025 as `2025/26`. */
+export function formatTaxYear(startYear: number): string {
+  return `${startYear}/${String(startYear + 1).slice(-2)}`;
+}
+
+/** Returns the UK tax year, 6 April to 5 April, that contains `date`. */
+export function getTaxYear(date: CalendarDate): string {
+  const year = Number(date.slice(0, 4));
+  return formatTaxYear(date.slice(5) < FIRST_MONTH_AND_DAY ? year - 1 : year);
+}
+
+/** Accepts two consecutive years as `YYYY/YY`. */
+export function isTaxYear(text: string): boolean {
+  return /^[12]\d{3}\//.test(text) && text === formatTaxYear(Number(text.slice(0, 4)));
+}
