@@ -116,3 +116,33 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
     LIMIT 1
   )
 $$;
+
+-- Returns both legs of the cross rate and the date of the older one, or no row when a leg has no rate.
+-- A currency converts to itself without any rate.
+CREATE FUNCTION find_cross_rate(from_currency text, to_currency text, on_date date)
+RETURNS TABLE (from_per_eur numeric, to_per_eur numeric, rate_date date)
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+  SELECT 1::numeric, 1::numeric, on_date
+  WHERE from_currency = to_currency
+  UNION ALL
+  SELECT from_rate.per_eur, to_rate.per_eur, least(from_rate.rate_date, to_rate.rate_date)
+  FROM find_fx_rate(from_currency, on_date) AS from_rate
+  CROSS JOIN find_fx_rate(to_currency, on_date) AS to_rate
+  WHERE from_currency <> to_currency
+$$;
+
+-- Multiplies before it divides, so the cross rate is never rounded. round() pads the dividend to 20 decimal
+-- places, which makes PostgreSQL compute as many for the quotient. A missing rate gives NULL.
+CREATE FUNCTION convert_amount(amount numeric, from_per_eur numeric, to_per_eur numeric)
+RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT CASE WHEN from_per_eur = to_per_eur THEN amount ELSE round(amount * to_per_eur, 20) / from_per_eur END
+$$;
+
+-- Call it as complete_total(sum(value), every(value IS NOT NULL)), because sum() alone skips a NULL value.
+-- Keeping 10 of the 20 decimal places removes the quotients' error, which could tip a total of exactly half a penny.
+CREATE FUNCTION complete_total(total numeric, has_every_value boolean)
+RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT CASE WHEN has_every_value IS NOT FALSE THEN trim_scale(round(coalesce(total, 0), 10)) END
+$$;
