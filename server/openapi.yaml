@@ -1300,6 +1300,7 @@ components:
             monthlyReturns:
               - { month: 2026-12, returnPercent: null }
               - { month: 2027-01, returnPercent: '3.00' }
+            yearlyReturns: []
             changeBreakdown:
               openingDate: '2026-12-31'
               openingValue: '100000.00'
@@ -2077,7 +2078,7 @@ components:
     ValuationHistory:
       type: object
       additionalProperties: false
-      required: [ period, reportingCurrency, returnPercent, points, monthlyReturns, changeBreakdown ]
+      required: [ period, reportingCurrency, returnPercent, points, monthlyReturns, yearlyReturns, changeBreakdown ]
       properties:
         period: { $ref: '#/components/schemas/HistoryPeriod' }
         reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
@@ -2091,9 +2092,13 @@ components:
         monthlyReturns:
           type: array
           description: |
-            The calendar months of the period and at least the last 12, oldest first, up to the current month.
-            Months before the first snapshot are left out.
+            The calendar months that begin in the period, and at least the last 12, oldest first.
+            Months before the first snapshot or after the latest are left out.
           items: { $ref: '#/components/schemas/MonthlyReturn' }
+        yearlyReturns:
+          type: array
+          description: Every calendar year of the history for the period `MAX`, oldest first. Empty for other periods.
+          items: { $ref: '#/components/schemas/YearlyReturn' }
         changeBreakdown:
           description: What changed between the first and last of `points`, or `null` with fewer than two.
           oneOf:
@@ -2106,6 +2111,14 @@ components:
       required: [ month, returnPercent ]
       properties:
         month: { type: string, pattern: '^\d{4}-\d{2}$' }
+        returnPercent: { $ref: '#/components/schemas/NullableDecimal' }
+
+    YearlyReturn:
+      type: object
+      additionalProperties: false
+      required: [ year, returnPercent ]
+      properties:
+        year: { type: integer }
         returnPercent: { $ref: '#/components/schemas/NullableDecimal' }
 
     ChangeBreakdown:
