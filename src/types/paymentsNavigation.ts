@@ -1,3 +1,5 @@
 export type PaymentsStackParamList = {
   Payments: undefined;
+  PaymentDetail: { paymentId: string };
+  PaymentForm: undefined;
 };
