@@ -1,3 +1,6 @@
-export type DashboardStackParamList = {
+import type { PortfolioStackParamList } from './portfolioNavigation';
+
+export type DashboardStackParamList = PortfolioStackParamList & {
   Dashboard: undefined;
+  Performance: undefined;
 };

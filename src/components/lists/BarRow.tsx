@@ -13,10 +13,10 @@ const PERCENT_WIDTH = 52;
 
 interface BarRowProps {
   label: string;
-  amount: string;
+  amount: string | null;
   currency: string;
   /** The amounts of all rows of the chart. The largest magnitude fills the track. */
-  allAmounts: readonly string[];
+  allAmounts: readonly (string | null)[];
   percent?: string | null;
   color?: ColorName;
   labelWidth?: number;
