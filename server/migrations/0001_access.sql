@@ -19,16 +19,36 @@ CREATE TABLE users (
   registered_email text NOT NULL,
   date_of_birth date NOT NULL,
   status user_status NOT NULL,
+  -- A hash is null before the credential is first set, and after a temporary credential has voided it.
   password_hash text,
   pin_hash text,
+  is_pin_voided boolean NOT NULL DEFAULT false,
   failed_password_count integer NOT NULL DEFAULT 0 CHECK (failed_password_count >= 0),
   failed_pin_count integer NOT NULL DEFAULT 0 CHECK (failed_pin_count >= 0),
   suspended_at timestamptz,
   reporting_currency currency_code NOT NULL DEFAULT 'GBP',
   payment_notice_seen_version integer NOT NULL DEFAULT 0,
-  created_at timestamptz NOT NULL
+  last_sign_in_at timestamptz,
+  created_at timestamptz NOT NULL,
+  CONSTRAINT users_lockout_check
+    CHECK ((status = 'locked') = (failed_password_count >= 5 OR failed_pin_count >= 5)),
+  CONSTRAINT users_voided_pin_check CHECK (pin_hash IS NULL OR NOT is_pin_voided)
 );
 CREATE UNIQUE INDEX users_external_id_key ON users (lower(external_id));
+
+-- Lets an unknown user ID lock like a known one. The ID is hashed because it can be a misplaced password.
+CREATE TABLE unknown_user_attempts (
+  external_id_hash bytea PRIMARY KEY,
+  failed_count integer NOT NULL,
+  last_attempt_at timestamptz NOT NULL
+);
+
+-- rate-limiter-flexible requires these columns in this order. expire is in milliseconds since 1970.
+CREATE TABLE rate_limits (
+  key text PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -37,7 +57,8 @@ CREATE TABLE sessions (
   state session_state NOT NULL,
   issued_at timestamptz NOT NULL,
   last_active_at timestamptz NOT NULL,
-  expires_at timestamptz NOT NULL
+  expires_at timestamptz NOT NULL,
+  previous_sign_in_at timestamptz
 );
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
 
@@ -45,12 +66,23 @@ CREATE TABLE credential_reset_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
   kind credential_kind NOT NULL,
-  temp_hash text,
+  is_invitation boolean NOT NULL DEFAULT false,
   requested_at timestamptz NOT NULL,
+  -- The mail job sets temp_hash and expires_at when it generates the secret.
+  temp_hash text,
   expires_at timestamptz,
-  used_at timestamptz
+  -- Until this time one worker is sending the mail, and no other may.
+  lease_expires_at timestamptz,
+  sent_at timestamptz,
+  failed_count integer NOT NULL DEFAULT 0,
+  used_at timestamptz,
+  voided_at timestamptz,
+  is_mail_pending boolean NOT NULL
+    GENERATED ALWAYS AS (sent_at IS NULL AND used_at IS NULL AND voided_at IS NULL) STORED
 );
 CREATE INDEX credential_reset_requests_user_id_idx ON credential_reset_requests (user_id, requested_at);
+CREATE UNIQUE INDEX credential_reset_requests_issued_key ON credential_reset_requests (user_id, kind)
+  WHERE temp_hash IS NOT NULL AND used_at IS NULL AND voided_at IS NULL;
 
 CREATE TABLE staff_tokens (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -66,7 +98,7 @@ CREATE TYPE actor_type AS ENUM ('client', 'staff', 'system');
 
 CREATE TABLE audit_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  occurred_at timestamptz NOT NULL,
+  occurred_at timestamptz(3) NOT NULL,
   action text NOT NULL,
   actor_type actor_type NOT NULL,
   staff_name text,
@@ -74,7 +106,10 @@ CREATE TABLE audit_events (
   details jsonb NOT NULL,
   CHECK ((actor_type = 'staff') = (staff_name IS NOT NULL))
 );
-CREATE INDEX audit_events_user_id_idx ON audit_events (user_id, id);
+CREATE INDEX audit_events_occurred_at_idx ON audit_events (occurred_at, id);
+CREATE INDEX audit_events_user_id_idx ON audit_events (user_id, occurred_at, id);
+CREATE INDEX audit_events_staff_name_idx ON audit_events (lower(staff_name), occurred_at, id)
+  WHERE staff_name IS NOT NULL;
 
 CREATE FUNCTION reject_audit_event_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

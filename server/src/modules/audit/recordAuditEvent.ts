@@ -3,10 +3,12 @@ import type { Transaction } from '../../database/runInTransaction.js';
 
 export type Actor = { type: 'client' } | { type: 'system' } | { type: 'staff'; name: string };
 
+/** A subject and a past participle: `payment.executed`. */
+export type AuditAction = `${string}.${string}`;
+
 interface NewAuditEvent {
   occurredAt: Date;
-  /** A subject and a past participle: `payment.executed`. */
-  action: `${string}.${string}`;
+  action: AuditAction;
   actor: Actor;
   /** The client whom the event concerns. */
   userId: string | null;

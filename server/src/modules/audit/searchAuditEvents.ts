@@ -1,0 +1,52 @@
+import type { ServerContext } from '../../context.js';
+import { runInTransaction, type Transaction } from '../../database/runInTransaction.js';
+import { ApiError, createValidationError } from '../../http/ApiError.js';
+import type { QueryParameters } from '../../http/apiTypes.js';
+import type { StaffMember } from '../../http/caller.js';
+import { isTimestamp } from '../../http/formats.js';
+import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { findUserId, listAuditEvents, type AuditEvent } from './auditRepository.js';
+import { recordAuditEvent } from './recordAuditEvent.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+
+function isEventId(text: string): boolean {
+  return /^\d{1,18}$/.test(text);
+}
+
+/** Throws for a mistyped number, which would otherwise read as a client with no events. */
+async function getUserId(transaction: Transaction, clientNumber: string): Promise<string> {
+  const userId = await findUserId(transaction, clientNumber.trim());
+  if (!userId) throw new ApiError('not_found', `clientNumber=${clientNumber} does not exist`);
+  return userId;
+}
+
+export function searchAuditEvents(
+  { pool, clock }: ServerContext,
+  searcher: StaffMember,
+  { cursor, limit = DEFAULT_PAGE_SIZE, ...filter }: QueryParameters<'searchAuditEvents'>,
+): Promise<Page<AuditEvent>> {
+  const { clientNumber, staffName, from, to } = filter;
+  if (from && to && from > to) {
+    throw createValidationError([{ field: 'to', code: 'invalid', message: `to=${to} is before from=${from}` }]);
+  }
+  const cursorKeys = decodeCursor(cursor, [isTimestamp, isEventId]);
+
+  return runInTransaction(pool, async (transaction) => {
+    const events = await listAuditEvents(transaction, {
+      ...filter,
+      userId: clientNumber === undefined ? undefined : await getUserId(transaction, clientNumber),
+      staffName: staffName?.trim(),
+      cursorKeys,
+      rowCount: limit + 1,
+    });
+    await recordAuditEvent(transaction, {
+      occurredAt: clock.now(),
+      action: 'audit_trail.searched',
+      actor: { type: 'staff', name: searcher.name },
+      userId: null,
+      details: filter,
+    });
+    return createPage(events, limit, ({ occurredAt, id }) => [occurredAt, id]);
+  });
+}

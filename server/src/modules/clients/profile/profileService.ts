@@ -1,0 +1,42 @@
+import { getBankDate } from '../../../calendar/calendarDates.js';
+import type { ServerContext } from '../../../context.js';
+import { createValidationError } from '../../../http/ApiError.js';
+import type { Schemas } from '../../../http/apiTypes.js';
+import type { ClientSession } from '../../../http/caller.js';
+import { findUnseenPaymentNotice } from '../../payments/notices/noticeRepository.js';
+import { listReportingCurrencies } from '../../rates/currencyLists.js';
+import { getProfileRow, updateReportingCurrency } from './profileRepository.js';
+
+export async function getProfile(
+  { pool, clock }: ServerContext,
+  session: ClientSession,
+): Promise<Schemas['Profile']> {
+  const [row, availableCurrencies, paymentNotice] = await Promise.all([
+    getProfileRow(pool, session),
+    listReportingCurrencies(pool),
+    findUnseenPaymentNotice(pool, session.userId),
+  ]);
+  return {
+    fullName: row.fullName,
+    clientNumber: row.clientNumber,
+    settings: { reportingCurrency: row.reportingCurrency },
+    availableCurrencies,
+    previousSignInAt: row.previousSignInAt?.toISOString() ?? null,
+    currentDate: getBankDate(clock.now()),
+    paymentNotice,
+  };
+}
+
+export async function updateSettings(
+  context: ServerContext,
+  session: ClientSession,
+  { reportingCurrency }: Schemas['Settings'],
+): Promise<Schemas['Profile']> {
+  const availableCurrencies = await listReportingCurrencies(context.pool);
+  if (!availableCurrencies.includes(reportingCurrency)) {
+    const message = `reportingCurrency=${reportingCurrency} has no current exchange rate`;
+    throw createValidationError([{ field: 'reportingCurrency', code: 'unsupported_currency', message }]);
+  }
+  await updateReportingCurrency(context.pool, session.userId, reportingCurrency);
+  return getProfile(context, session);
+}
