@@ -1244,9 +1244,10 @@ components:
             fullName: James Whitcombe
             clientNumber: '005130'
             settings: { reportingCurrency: GBP }
-            availableCurrencies: [ CHF, EUR, GBP, USD ]
+            availableCurrencies: [ GBP, CHF, EUR, USD ]
             previousSignInAt: '2027-01-06T20:14:00Z'
             currentDate: '2027-01-08'
+            paymentNotice: null
     Client:
       description: The client's details and the state of their access.
       content:
@@ -1577,7 +1578,7 @@ components:
     Profile:
       type: object
       additionalProperties: false
-      required: [ fullName, clientNumber, settings, availableCurrencies, previousSignInAt, currentDate ]
+      required: [ fullName, clientNumber, settings, availableCurrencies, previousSignInAt, currentDate, paymentNotice ]
       properties:
         fullName: { type: string }
         clientNumber: { type: string }
@@ -1590,6 +1591,9 @@ components:
           $ref: '#/components/schemas/NullableTimestamp'
           description: The sign-in before this session's, or `null` in the first session.
         currentDate: { $ref: '#/components/schemas/CalendarDate' }
+        paymentNotice:
+          description: The notice that the client has yet to dismiss, or `null`.
+          oneOf: [ { $ref: '#/components/schemas/PaymentNotice' }, { type: 'null' } ]
 
     SecurityEventType:
       type: string
