@@ -1,5 +1,5 @@
 export type PortfolioStackParamList = {
   PortfolioDetail: { portfolioId: string };
-  HoldingDetail: { portfolioId: string; positionId: string };
+  HoldingDetail: { portfolioId: string; instrumentId: string };
   Maturities: undefined;
 };

@@ -22,7 +22,7 @@ interface BarRowProps {
   labelWidth?: number;
 }
 
-/** One row of a horizontal bar chart. A negative amount is drawn in the negative color. */
+/** One row of a horizontal bar chart. A negative amount is drawn in the negative color, and a null one has no bar. */
 export function BarRow({
   label,
   amount,

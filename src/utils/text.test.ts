@@ -1,0 +1,26 @@
+import { formatCount, getInitials, joinDetails } from './text';
+
+describe('joinDetails', () => {
+  it('omits missing parts', () => {
+    expect(joinDetails('Dividend', null, false, '6 Jan')).toBe('Dividend · 6 Jan');
+  });
+});
+
+describe('formatCount', () => {
+  it.each([
+    [1, '1 day'],
+    [21, '21 days'],
+  ])('formats %i as %s', (count, expected) => {
+    expect(formatCount(count, 'day')).toBe(expected);
+  });
+});
+
+describe('getInitials', () => {
+  it.each([
+    ['Pell & Wyatt LLP', 'PW'],
+    [' élodie  Morel', 'ÉM'],
+    ['HMRC', 'H'],
+  ])('abbreviates "%s" to %s', (name, expected) => {
+    expect(getInitials(name)).toBe(expected);
+  });
+});
