@@ -1,5 +1,15 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
 
 import { App } from './src/App';
+import { getApiUrl } from './src/services/api/getApiUrl';
+import { datePicker } from './src/services/device/datePicker';
+import { screenPrivacy } from './src/services/device/screenPrivacy';
+import { secureStorage } from './src/services/device/secureStorage';
 
-registerRootComponent(App);
+const apiUrl = getApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__);
+const adapters = { datePicker, screenPrivacy, secureStorage };
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { apiUrl, adapters }));

@@ -13,6 +13,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-crypto', () => require('./fakeExpoCrypto').fakeExpoCrypto);
+
 // An icon whose font is not loaded sets state after the test's act() scope has ended.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 

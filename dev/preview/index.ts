@@ -1,5 +1,18 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
 import { App } from '../../src/App';
+import type { DeviceAdapters } from '../../src/types/device';
+import { getPreviewApiUrl } from './getPreviewApiUrl';
+import { previewDatePicker } from './previewDatePicker';
+import { previewSecureStorage } from './previewSecureStorage';
 
-registerRootComponent(App);
+const apiUrl = getPreviewApiUrl();
+const adapters: DeviceAdapters = {
+  datePicker: previewDatePicker,
+  // A browser has no app switcher.
+  screenPrivacy: { enableProtection: () => Promise.resolve() },
+  secureStorage: previewSecureStorage,
+};
+
+registerRootComponent(() => createElement(App, { apiUrl, adapters }));

@@ -1,6 +1,14 @@
 import type { DatePickerAdapter } from './datePicker';
+import type { KeyValueStorage } from './storage';
+
+export interface ScreenPrivacyAdapter {
+  /** Hides the app's content from the app switcher for as long as the app runs. */
+  enableProtection: () => Promise<void>;
+}
 
 /** The capabilities that a browser lacks. Each entry point passes its own to the app. */
 export interface DeviceAdapters {
   datePicker: DatePickerAdapter;
+  screenPrivacy: ScreenPrivacyAdapter;
+  secureStorage: KeyValueStorage;
 }

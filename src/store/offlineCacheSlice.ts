@@ -1,0 +1,53 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { api, type Dashboard, type ClientDocumentList } from '../services/api/api.generated';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+
+// Keeps the encrypted entry under the 2 MB that Android can read back.
+const MAX_CACHED_DOCUMENT_COUNT = 2500;
+
+interface CacheEntry<Data> {
+  data: Data;
+  fetchedAt: number;
+}
+
+export interface OfflineCache {
+  /** The normalized user ID of the client whose data this is. */
+  ownerId: string | null;
+  hasPinHash: boolean;
+  dashboard: CacheEntry<Dashboard> | null;
+  documents: CacheEntry<ClientDocumentList> | null;
+}
+
+const initialState: OfflineCache = { ownerId: null, hasPinHash: false, dashboard: null, documents: null };
+
+export const offlineCacheSlice = createSlice({
+  name: 'offlineCache',
+  initialState,
+  reducers: {
+    pinHashSaved(cache) {
+      // The client may have signed out while the hash was being written.
+      cache.hasPinHash = cache.ownerId !== null;
+    },
+    pinHashInvalidated(cache) {
+      cache.hasPinHash = false;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(sessionStarted, (cache, { payload }) => {
+        const ownerId = payload.externalId.trim().toLowerCase();
+        return ownerId === cache.ownerId ? cache : { ...initialState, ownerId };
+      })
+      .addCase(sessionEnded, () => initialState)
+      .addMatcher(api.endpoints.getDashboard.matchFulfilled, (cache, { payload, meta }) => {
+        cache.dashboard = { data: payload, fetchedAt: meta.fulfilledTimeStamp };
+      })
+      .addMatcher(api.endpoints.listDocuments.matchFulfilled, (cache, { payload, meta }) => {
+        const items = payload.items.slice(0, MAX_CACHED_DOCUMENT_COUNT);
+        cache.documents = { data: { ...payload, items }, fetchedAt: meta.fulfilledTimeStamp };
+      });
+  },
+});
+
+export const { pinHashInvalidated, pinHashSaved } = offlineCacheSlice.actions;

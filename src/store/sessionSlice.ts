@@ -1,0 +1,138 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { secondsToMilliseconds } from 'date-fns';
+
+import { api, type NewSession, type SessionState } from '../services/api/api.generated';
+
+/** Why the client is back on Sign-in. */
+export type SignInNotice =
+  | 'expired'
+  | 'revoked'
+  | 'password_lockout'
+  | 'pin_lockout'
+  | 'offline_lockout'
+  | 'suspension'
+  | 'password_recovery'
+  | 'pin_recovery';
+
+/** Times are milliseconds on the device's clock. */
+export interface Session {
+  /** `idle` follows an idle timeout, whereas `pin_required` is a step of an unfinished sign-in. */
+  status: SessionState | 'idle' | 'signed_out';
+  token: string | null;
+  /** The user ID with which the forms are prefilled. */
+  externalId: string;
+  expiresAt: number;
+  idleTimeoutMs: number;
+  lastActivityAt: number;
+  lastKeepAliveAt: number;
+  hasUnreportedActivity: boolean;
+  /** Whether the offline PIN check has opened the cache. It never opens the server's session. */
+  isCacheUnlocked: boolean;
+  notice: SignInNotice | null;
+}
+
+interface SessionStart extends NewSession {
+  externalId: string;
+  signedInAt: number;
+}
+
+const initialState: Session = {
+  status: 'signed_out',
+  token: null,
+  externalId: '',
+  expiresAt: 0,
+  idleTimeoutMs: 0,
+  lastActivityAt: 0,
+  lastKeepAliveAt: 0,
+  hasUnreportedActivity: false,
+  isCacheUnlocked: false,
+  notice: null,
+};
+
+const { changeCredential, keepSessionAlive, requestRecovery, signIn, submitPin } = api.endpoints;
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted(_session, { payload }: PayloadAction<SessionStart>) {
+      return {
+        ...initialState,
+        status: payload.sessionState,
+        token: payload.token,
+        externalId: payload.externalId,
+        expiresAt: payload.signedInAt + secondsToMilliseconds(payload.expiresInSeconds),
+        idleTimeoutMs: secondsToMilliseconds(payload.idleTimeoutSeconds),
+        lastActivityAt: payload.signedInAt,
+      };
+    },
+    /** The server refused a request because its session is in another state. */
+    sessionStateReported(session, { payload }: PayloadAction<Exclude<SessionState, 'active'>>) {
+      session.status = payload === 'pin_required' && hasFinishedSignIn(session) ? 'idle' : payload;
+    },
+    activityRecorded(session, { payload: now }: PayloadAction<number>) {
+      session.lastActivityAt = now;
+      session.hasUnreportedActivity = true;
+    },
+    idleTimeoutElapsed(session) {
+      if (session.status === 'active') session.status = 'idle';
+      session.isCacheUnlocked = false;
+    },
+    /** Ends the session and keeps the offline cache. */
+    sessionExpired(session) {
+      session.status = 'signed_out';
+      session.token = null;
+      session.notice = 'expired';
+    },
+    /** Ends the session and wipes the offline cache. The payload is null when the client signs out. */
+    sessionEnded({ externalId }, { payload: notice }: PayloadAction<SignInNotice | null>) {
+      return notice === null ? initialState : { ...initialState, externalId, notice };
+    },
+    cacheUnlocked(session, { payload: now }: PayloadAction<number>) {
+      session.isCacheUnlocked = true;
+      session.lastActivityAt = now;
+    },
+    cacheLocked(session) {
+      session.isCacheUnlocked = false;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addMatcher(signIn.matchPending, (session) => {
+        session.notice = null;
+      })
+      .addMatcher(isAnyOf(submitPin.matchFulfilled, changeCredential.matchFulfilled), (session, action) => {
+        session.status = action.payload.sessionState;
+        session.lastActivityAt = action.meta.fulfilledTimeStamp;
+        session.lastKeepAliveAt = action.meta.fulfilledTimeStamp;
+        session.isCacheUnlocked = false;
+      })
+      .addMatcher(keepSessionAlive.matchPending, (session, action) => {
+        session.lastKeepAliveAt = action.meta.startedTimeStamp;
+        session.hasUnreportedActivity = false;
+      })
+      .addMatcher(keepSessionAlive.matchRejected, (session) => {
+        session.hasUnreportedActivity = true;
+      })
+      .addMatcher(requestRecovery.matchFulfilled, (session, action) => {
+        const { externalId, kind } = action.meta.arg.originalArgs;
+        session.externalId = externalId;
+        session.notice = `${kind}_recovery`;
+      });
+  },
+});
+
+export function hasFinishedSignIn({ status }: Session): boolean {
+  return status === 'active' || status === 'idle';
+}
+
+export const {
+  activityRecorded,
+  cacheLocked,
+  cacheUnlocked,
+  idleTimeoutElapsed,
+  sessionEnded,
+  sessionExpired,
+  sessionStarted,
+  sessionStateReported,
+} = sessionSlice.actions;

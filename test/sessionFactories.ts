@@ -1,0 +1,9 @@
+import type { NewSession, SessionState, SessionStatus } from '../src/services/api/api.generated';
+
+export function createSessionStatus(sessionState: SessionState): SessionStatus {
+  return { sessionState, expiresInSeconds: 1800, idleTimeoutSeconds: 300 };
+}
+
+export function createNewSession(sessionState: SessionState, token = 'token-1'): NewSession {
+  return { ...createSessionStatus(sessionState), token };
+}
