@@ -382,6 +382,16 @@ export type Settings = {
   reportingCurrency: CurrencyCode;
 };
 export type NullableTimestamp = string | null;
+export type PaymentNoticeHighlight = {
+  icon: 'balance' | 'people' | 'calendar' | 'international' | 'security' | 'information';
+  title: string;
+  description: string;
+};
+export type PaymentNotice = {
+  version: number;
+  title: string;
+  highlights: PaymentNoticeHighlight[];
+};
 export type Profile = {
   fullName: string;
   clientNumber: string;
@@ -391,6 +401,8 @@ export type Profile = {
   /** The sign-in before this session's, or `null` in the first session. */
   previousSignInAt: NullableTimestamp;
   currentDate: CalendarDate;
+  /** The notice that the client has yet to dismiss, or `null`. */
+  paymentNotice: PaymentNotice | null;
 };
 export type SecurityEventType =
   | 'signed_in'
