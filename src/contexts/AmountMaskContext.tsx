@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 
 import { formatMaskedMoney, formatMoney } from '../utils/money';
+import { MASKED_DIGITS } from '../utils/numbers';
 
 const AmountMaskContext = createContext(false);
 
@@ -20,4 +21,10 @@ export function useIsAmountMasked(): boolean {
 /** Returns a `formatMoney` that respects masking, for sentences, chart axes and accessibility labels. */
 export function useMoneyFormatter(): typeof formatMoney {
   return useIsAmountMasked() ? formatMaskedMoney : formatMoney;
+}
+
+/** Returns a function that masks a formatted quantity or price, from which an amount could be derived. */
+export function useFigureMask(): (figure: string) => string {
+  const isMasked = useIsAmountMasked();
+  return (figure) => (isMasked ? MASKED_DIGITS : figure);
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { getCurrencyDecimalCount, getCurrencySymbol } from './currencies';
-import { formatMagnitude, formatSign, NOT_AVAILABLE } from './numbers';
+import { formatMagnitude, formatSign, MASKED_DIGITS, NOT_AVAILABLE } from './numbers';
 
 export interface MoneyFormat {
   /** `full` is £2,760,450.20, `whole` is £2,760,450 and `compact` is £2.76m. */
@@ -36,7 +36,7 @@ export function formatMoney(
 
 /** Formats an amount without its sign, digits or length. */
 export function formatMaskedMoney(amount: string | null, currency: string): string {
-  return amount === null ? NOT_AVAILABLE : `${getCurrencySymbol(currency)}••••`;
+  return amount === null ? NOT_AVAILABLE : `${getCurrencySymbol(currency)}${MASKED_DIGITS}`;
 }
 
 /** Formats a price unrounded, in the unit that it is quoted in: `$512.40`, `97.25%`, `450p`. */

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 export const NOT_AVAILABLE = 'n/a';
+export const MASKED_DIGITS = '••••';
 
 const MINUS_SIGN = '−';
 

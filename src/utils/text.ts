@@ -20,3 +20,13 @@ export function getInitials(name: string): string {
   const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return initials.slice(0, 2).join('').toUpperCase();
 }
+
+/** Removes case, accents and surrounding spaces, so that "nestle" finds "Nestlé". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase()
+    .trim();
+}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
@@ -23,6 +23,8 @@ interface GroupedListProps<Item> extends ForwardedProps {
   renderRow: (item: Item) => ReactElement;
   renderLabel?: (title: string, isFirst: boolean) => ReactElement | null;
   onRefresh?: () => unknown;
+  /** The list returns to its top when this changes, for example with its order or filter. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list of labelled groups, each drawn as one card. */
@@ -31,10 +33,16 @@ export function GroupedList<Item extends { id: string }>({
   renderRow,
   renderLabel = renderDefaultLabel,
   onRefresh,
+  scrollResetKey,
   ...listProps
 }: GroupedListProps<Item>): ReactElement {
   const cells = useMemo(() => groups.flatMap(createCells), [groups]);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement | null {
     if (cell.type === 'label') return renderLabel(cell.title, cell.isFirst);
@@ -48,6 +56,7 @@ export function GroupedList<Item extends { id: string }>({
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}
