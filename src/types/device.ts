@@ -1,4 +1,6 @@
 import type { DatePickerAdapter } from './datePicker';
+import type { FileAdapter } from './files';
+import type { PdfViewAdapter } from './pdfView';
 import type { KeyValueStorage } from './storage';
 
 export interface ScreenPrivacyAdapter {
@@ -9,6 +11,8 @@ export interface ScreenPrivacyAdapter {
 /** The capabilities that a browser lacks. Each entry point passes its own to the app. */
 export interface DeviceAdapters {
   datePicker: DatePickerAdapter;
+  files: FileAdapter;
+  PdfView: PdfViewAdapter;
   screenPrivacy: ScreenPrivacyAdapter;
   secureStorage: KeyValueStorage;
 }
