@@ -1,4 +1,4 @@
-import { formatCount, getInitials, joinDetails } from './text';
+import { formatCount, getInitials, joinDetails, normalizeSearchText } from './text';
 
 describe('joinDetails', () => {
   it('omits missing parts', () => {
@@ -22,5 +22,11 @@ describe('getInitials', () => {
     ['HMRC', 'H'],
   ])('abbreviates "%s" to %s', (name, expected) => {
     expect(getInitials(name)).toBe(expected);
+  });
+});
+
+describe('normalizeSearchText', () => {
+  it('ignores case, accents, curly apostrophes and surrounding spaces', () => {
+    expect(normalizeSearchText(' L’Oréal ')).toBe("l'oreal");
   });
 });

@@ -2,17 +2,24 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZES } from '../../constants/layout';
+import { useReportActivity } from '../../hooks/useReportActivity';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role, a full touch target, and pressed and disabled looks. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
+  const reportActivity = useReportActivity();
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={(event) => {
+        // A screen reader or a hardware keyboard presses without a touch.
+        reportActivity();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

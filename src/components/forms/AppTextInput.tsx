@@ -4,15 +4,17 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { SIZES } from '../../constants/layout';
 import { FONTS, TEXT_VARIANTS } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useReportActivity } from '../../hooks/useReportActivity';
 import { MAX_FONT_SCALE } from '../common/AppText';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A themed input without a frame. Every text input of the app is one of these. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+/** A themed input without a frame. Typing in it restarts the idle timeout. */
+export function AppTextInput({ style, onChangeText, ...inputProps }: AppTextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const reportActivity = useReportActivity();
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}
@@ -20,6 +22,10 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
+      onChangeText={(text) => {
+        reportActivity();
+        onChangeText?.(text);
+      }}
       style={[styles.input, { color: colors.text }, style]}
     />
   );
