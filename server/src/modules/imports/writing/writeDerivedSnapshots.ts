@@ -1,0 +1,106 @@
+import type { CalendarDate } from '../../../calendar/calendarDates.js';
+import type { Transaction } from '../../../database/runInTransaction.js';
+import { createTemporaryTable } from '../temporaryTables.js';
+import { mergeRows } from './mergeRows.js';
+
+/** The value per currency and rate date of each portfolio whose positions or cash the import loads. */
+const CURRENT_LOCAL_VALUES_SQL = `
+  WITH loaded AS (
+    SELECT id FROM position_portfolios
+    UNION
+    SELECT portfolio_id FROM resolved_cash_accounts
+    UNION
+    -- The portfolio that an account is leaving.
+    SELECT account.portfolio_id FROM cash_accounts AS account JOIN resolved_cash_accounts USING (external_id)
+  ),
+  -- Cash accounts have not been written yet.
+  accounts AS (
+    SELECT portfolio_id, currency, business_date, imported_balance, closed_date FROM resolved_cash_accounts
+    UNION ALL
+    SELECT portfolio_id, currency, business_date, imported_balance, closed_date
+    FROM cash_accounts
+    WHERE NOT EXISTS (SELECT FROM staged_cash_accounts WHERE account_id = external_id)
+  ),
+  amounts (portfolio_id, currency, rate_date, amount) AS (
+    SELECT portfolio_id, currency, price_date, value_local
+    FROM position_details
+    WHERE portfolio_id IN (SELECT id FROM loaded)
+    UNION ALL
+    SELECT portfolio_id, currency, accounts.business_date, imported_balance
+    FROM accounts, current_import
+    WHERE portfolio_id IN (SELECT id FROM loaded)
+      AND (closed_date IS NULL OR closed_date > current_import.business_date)
+    UNION ALL
+    -- Gives a value of 0 to a portfolio that holds nothing.
+    SELECT id, base_currency, business_date, 0 FROM loaded JOIN portfolios USING (id) CROSS JOIN current_import
+  )
+  SELECT portfolio_id, (SELECT business_date FROM current_import) AS date, currency, rate_date, sum(amount) AS amount
+  FROM amounts
+  GROUP BY portfolio_id, currency, rate_date`;
+
+/** The stored local values of the snapshots that a changed rate or base currency converts differently. */
+const OUTDATED_LOCAL_VALUES_SQL = `
+  WITH outdated AS (
+    SELECT snapshot.portfolio_id, snapshot.date, snapshot.local_values
+    FROM valuation_snapshots AS snapshot
+    JOIN portfolios AS portfolio ON portfolio.id = snapshot.portfolio_id
+    WHERE snapshot.is_derived AND snapshot.date >= $1 AND EXISTS (
+      SELECT
+      FROM unnest(snapshot.local_values) AS value
+      JOIN changed_rate_periods AS changed ON changed.currency IN (value.currency, portfolio.base_currency)
+      WHERE value.currency <> portfolio.base_currency AND changed.period @> value.rate_date
+    )
+    UNION
+    SELECT portfolio_id, date, local_values
+    FROM valuation_snapshots
+    WHERE is_derived AND portfolio_id IN (SELECT id FROM rebased_portfolios)
+  )
+  SELECT portfolio_id, date, currency, rate_date, amount FROM outdated, unnest(local_values)`;
+
+function buildValuationSql(localValuesTable: string): string {
+  return `
+    WITH amounts AS NOT MATERIALIZED (
+      SELECT value.*, portfolio.base_currency
+      FROM ${localValuesTable} AS value
+      JOIN portfolios AS portfolio ON portfolio.id = value.portfolio_id
+    ),
+    rates AS MATERIALIZED (
+      SELECT currency, base_currency, conversion.rate_date, from_per_eur, to_per_eur
+      FROM (SELECT DISTINCT currency, base_currency, rate_date FROM amounts) AS conversion
+      CROSS JOIN find_cross_rate(currency, base_currency, conversion.rate_date)
+    )
+    SELECT
+      portfolio_id, date, true AS is_derived, 0 AS net_flows_base,
+      complete_total(sum(convert_amount(amount, from_per_eur, to_per_eur)), every(to_per_eur IS NOT NULL)) AS value_base,
+      array_agg((currency, rate_date, amount)::local_value ORDER BY currency, rate_date) AS local_values
+    FROM amounts
+    LEFT JOIN rates USING (currency, base_currency, rate_date)
+    GROUP BY portfolio_id, date
+    -- A supplied snapshot wins.
+    HAVING NOT EXISTS (
+      SELECT FROM valuation_snapshots WHERE portfolio_id = amounts.portfolio_id AND date = amounts.date AND NOT is_derived
+    )`;
+}
+
+async function writeValuation(transaction: Transaction, localValuesTable: string, snapshotsTable: string): Promise<void> {
+  await createTemporaryTable(transaction, snapshotsTable, buildValuationSql(localValuesTable));
+  await mergeRows(transaction, {
+    targetTable: 'valuation_snapshots',
+    sourceTable: snapshotsTable,
+    keyColumns: ['portfolio_id', 'date'],
+    valueColumns: ['value_base', 'local_values'],
+    insertOnlyColumns: ['is_derived', 'net_flows_base'],
+  });
+}
+
+/** Converts past derived snapshots again, and leaves them in `revalued_snapshots`. */
+export async function revalueDerivedSnapshots(transaction: Transaction, firstChangedRateDate: CalendarDate | null): Promise<void> {
+  await createTemporaryTable(transaction, 'outdated_local_values', OUTDATED_LOCAL_VALUES_SQL, [firstChangedRateDate]);
+  await writeValuation(transaction, 'outdated_local_values', 'revalued_snapshots');
+}
+
+/** Writes the business date's snapshots, and leaves them in `derived_snapshots`. */
+export async function writeDerivedSnapshots(transaction: Transaction): Promise<void> {
+  await createTemporaryTable(transaction, 'current_local_values', CURRENT_LOCAL_VALUES_SQL);
+  await writeValuation(transaction, 'current_local_values', 'derived_snapshots');
+}
