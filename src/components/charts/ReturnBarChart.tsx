@@ -1,0 +1,71 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { AppText } from '../common/AppText';
+import { PercentText } from '../common/PercentText';
+import { getBarLayout } from './barGeometry';
+import { describeReturn, describeReturns } from './chartSummaries';
+import { ChartTouchArea } from './ChartTouchArea';
+import type { PeriodReturn } from './chartTypes';
+import { HorizontalAxis } from './HorizontalAxis';
+import { ReturnBars } from './ReturnBars';
+import { useChartWidth } from './useChartWidth';
+
+interface ReturnBarChartProps {
+  title: string;
+  /** At least one return, oldest first. */
+  returns: readonly PeriodReturn[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** A bar for each return, under a title and a readout of the selected one. */
+export function ReturnBarChart({
+  title,
+  returns,
+  selectedIndex,
+  onSelect,
+}: ReturnBarChartProps): ReactElement | null {
+  const [width, handleLayout] = useChartWidth();
+  const layout = useMemo(() => getBarLayout(returns, width), [returns, width]);
+
+  const selectedReturn = returns[selectedIndex];
+  if (!selectedReturn) return null;
+
+  return (
+    <View onLayout={handleLayout} style={styles.chart}>
+      <View style={styles.header}>
+        <AppText role="heading" weight="semibold">
+          {title}
+        </AppText>
+        <AppText variant="footnote" color="textMuted" isTabular>
+          {selectedReturn.label}{' '}
+          <PercentText percent={selectedReturn.returnPercent} isChange variant="footnote" weight="semibold" />
+        </AppText>
+      </View>
+      <ChartTouchArea
+        positions={layout.positions}
+        selectedIndex={selectedIndex}
+        onSelect={onSelect}
+        accessibilityLabel={`${title}. ${describeReturns(returns)}`}
+        accessibilityValueText={describeReturn(selectedReturn)}
+      >
+        {/* A range with another start remounts the bars, which replays their animation. */}
+        <ReturnBars key={returns[0]?.label} layout={layout} selectedIndex={selectedIndex} />
+        <HorizontalAxis labels={layout.axisLabels} width={width} gap={SPACING.xs} />
+      </ChartTouchArea>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

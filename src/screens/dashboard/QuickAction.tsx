@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import type { IconName } from '../../components/common/Icon';
+import { IconDisc } from '../../components/common/IconDisc';
+import { Touchable } from '../../components/common/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+
+interface QuickActionProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  /** Disables the action, and tells a screen reader why. */
+  disabledReason?: string;
+}
+
+export function QuickAction({ label, icon, onPress, disabledReason }: QuickActionProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={disabledReason}
+      disabled={disabledReason !== undefined}
+      onPress={onPress}
+      style={[styles.action, isLargeText && styles.halfWidth]}
+    >
+      <IconDisc icon={icon} size={50} />
+      <AppText variant="caption" weight="medium" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: '25%', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
+  halfWidth: { width: '50%' },
+});
