@@ -1,6 +1,7 @@
 export const TEST_PASSWORD = 'wrenfield2027';
 export const TEST_PIN = '240719';
 export const TEST_DATE_OF_BIRTH = '1968-04-23';
+export const TEST_STAFF_NAME = 'Priya Shah';
 export const TEST_STAFF_TOKEN = 'wrenfield-dev-staff-token';
 
 export interface TestLogin {
