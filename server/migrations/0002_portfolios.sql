@@ -146,3 +146,20 @@ RETURNS numeric
 LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT CASE WHEN has_every_value IS NOT FALSE THEN trim_scale(round(coalesce(total, 0), 10)) END
 $$;
+
+-- A portfolio or cash account is open until the day before its closed_date.
+CREATE FUNCTION is_open(closed_date date, on_date date)
+RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT closed_date IS NULL OR closed_date > on_date
+$$;
+
+-- Removes case, accents and typographic apostrophes, so that a search for "l'oreal" finds "L’Oréal".
+CREATE FUNCTION fold_search_text(original text)
+RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT CASE
+    WHEN octet_length(original) = length(original) THEN lower(original COLLATE "C")
+    ELSE regexp_replace(normalize(replace(lower(original), '’', ''''), NFD), '[\u0300-\u036f]', '', 'g')
+  END
+$$;

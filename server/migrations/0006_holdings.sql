@@ -29,6 +29,7 @@ SELECT
   portfolio_id,
   asset_class,
   currency,
+  price_date,
   price_date AS valuation_date,
   NULL::date AS closed_date,
   value_local,
@@ -39,6 +40,7 @@ SELECT
   account.portfolio_id,
   'cash'::asset_class,
   account.currency,
+  NULL::date,
   account.business_date,
   account.closed_date,
   (SELECT balance.ledger_balance FROM cash_account_balances AS balance WHERE balance.id = account.id),
@@ -54,7 +56,7 @@ LANGUAGE sql STABLE AS $$
     FROM (
       SELECT portfolio_id, currency, valuation_date, sum(imported_value_local) AS amount
       FROM holdings
-      WHERE portfolio_id = ANY (portfolio_ids) AND (closed_date IS NULL OR closed_date > on_date)
+      WHERE portfolio_id = ANY (portfolio_ids) AND is_open(closed_date, on_date)
       GROUP BY portfolio_id, currency, valuation_date
     ) AS subtotal
     JOIN portfolios AS portfolio ON portfolio.id = subtotal.portfolio_id

@@ -14,6 +14,7 @@ import { createUploadParser } from './http/uploads.js';
 import { createAuditRouter } from './modules/audit/auditRoutes.js';
 import { createAuthRouter } from './modules/auth/authRoutes.js';
 import { createClientRouter } from './modules/clients/clientRoutes.js';
+import { createDashboardRouter } from './modules/dashboard/dashboardRoutes.js';
 import { createDocumentRouter } from './modules/documents/documentRoutes.js';
 import { createImportRouter } from './modules/imports/importRoutes.js';
 import { createPaymentRouter } from './modules/payments/paymentRoutes.js';
@@ -40,6 +41,7 @@ export function createApp(context: ServerContext, settings: AppSettings): Expres
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }), createUploadParser());
   app.use(createContractValidator(settings.shouldValidateResponses ?? false));
 
+  app.use(createDashboardRouter(context));
   app.use(createPortfolioRouter(context));
   app.use(createPerformanceRouter(context));
   app.use(createPaymentRouter(context));

@@ -1,0 +1,26 @@
+import { hasKnownValue, type DailyValue } from './dailyValues.js';
+import { FIXED_POINT_ONE, roundFixedPoint } from './fixedPoint.js';
+
+const RETURN_DECIMAL_PLACES = 2;
+
+/** A growth factor of 1. Its 30 decimal places keep the truncation of each day's quotient out of the result. */
+const NO_GROWTH = 10n ** 30n;
+
+/**
+ * Chains (value − netFlow) ÷ previous value over every day after the first. A day that starts from zero is
+ * skipped. Returns null when a value is unknown, a day starts below zero or a day loses more than 100%.
+ */
+export function calculateReturnPercent(days: DailyValue[]): string | null {
+  if (days.length === 0 || !days.every(hasKnownValue)) return null;
+  let growth = NO_GROWTH;
+  let previousValue = 0n;
+  for (const { value, netFlow } of days) {
+    if (previousValue !== 0n) {
+      const valueBeforeFlows = value - netFlow;
+      if (previousValue < 0n || valueBeforeFlows < 0n) return null;
+      growth = (growth * valueBeforeFlows) / previousValue;
+    }
+    previousValue = value;
+  }
+  return roundFixedPoint(((growth - NO_GROWTH) * 100n * FIXED_POINT_ONE) / NO_GROWTH, RETURN_DECIMAL_PLACES);
+}
