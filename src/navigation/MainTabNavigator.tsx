@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { FONTS, TEXT_VARIANTS } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
+import { useUnreadDocumentCount } from '../hooks/useUnreadDocumentCount';
 import type { MainTabParamList } from '../types/mainTabNavigation';
 import { DashboardNavigator } from './DashboardNavigator';
 import { DocumentsNavigator } from './DocumentsNavigator';
@@ -14,6 +15,7 @@ import { PaymentsNavigator } from './PaymentsNavigator';
 import { ProfileNavigator } from './ProfileNavigator';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 const TABS = {
   DashboardTab: { title: 'Dashboard', icon: 'pie-chart' },
@@ -34,9 +36,18 @@ const ROUTES_WITHOUT_TAB_BAR = new Set([
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
 
+function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `${TABS.DocumentsTab.title}, ${unreadCount} unread`,
+  };
+}
+
 export function MainTabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadDocumentCount = useUnreadDocumentCount();
 
   return (
     <Tab.Navigator
@@ -58,12 +69,17 @@ export function MainTabNavigator(): ReactElement {
           tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,
+          tabBarBadgeStyle: [styles.badge, { color: colors.onPrimary, backgroundColor: colors.negative }],
           tabBarStyle: isTabBarHidden ? styles.hidden : { height: TAB_BAR_HEIGHT + insets.bottom },
         };
       }}
     >
       <Tab.Screen name="DashboardTab" component={DashboardNavigator} />
-      <Tab.Screen name="DocumentsTab" component={DocumentsNavigator} />
+      <Tab.Screen
+        name="DocumentsTab"
+        component={DocumentsNavigator}
+        options={getUnreadOptions(unreadDocumentCount)}
+      />
       <Tab.Screen name="PaymentsTab" component={PaymentsNavigator} />
       <Tab.Screen name="ProfileTab" component={ProfileNavigator} />
     </Tab.Navigator>
@@ -72,5 +88,6 @@ export function MainTabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   label: { ...TEXT_VARIANTS.caption, fontFamily: FONTS.medium },
+  badge: { fontFamily: FONTS.semibold, fontSize: TEXT_VARIANTS.caption.fontSize },
   hidden: { display: 'none' },
 });

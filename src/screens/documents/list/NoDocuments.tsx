@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { ScrollContent } from '../../../components/common/ScrollContent';
+import { StateView } from '../../../components/common/StateView';
+
+export function NoDocuments({ onRefresh }: { onRefresh: () => unknown }): ReactElement {
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <StateView
+        kind="empty"
+        icon="document-text-outline"
+        title="No documents yet"
+        message="Your statements, contract notes and tax documents will appear here."
+      />
+    </ScrollContent>
+  );
+}
