@@ -636,7 +636,7 @@ paths:
       summary: List the open cash accounts, and the dates on which a payment can execute
       responses:
         '200':
-          description: GBP accounts first, then by currency and by available cash, largest first.
+          description: GBP accounts first, then by currency and by ledger balance, largest first.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/CashAccountList' }

@@ -232,7 +232,7 @@ export type GetCombinedHistoryApiResponse = /** status 200 The history. */ Valua
 export type GetCombinedHistoryApiArg =
   /** The period up to today. The default is `1Y`. */ HistoryPeriod | undefined;
 export type ListCashAccountsApiResponse =
-  /** status 200 GBP accounts first, then by currency and by available cash, largest first. */ CashAccountList;
+  /** status 200 GBP accounts first, then by currency and by ledger balance, largest first. */ CashAccountList;
 export type ListCashAccountsApiArg = void;
 export type GetAvailableCashApiResponse =
   /** status 200 `availableCash` = `ledgerBalance` − `reservedAmount` − `openPaymentsAmount`. */ AvailableCash;
