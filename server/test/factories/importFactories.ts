@@ -69,3 +69,10 @@ export async function readColumn(tableName, column) {
   const { rows } = await pool.query(`SELECT ${column} AS value FROM ${tableName} ORDER BY 1`);
   return rows.map(({ value }) => value);
 }
+
+/** Returns client 004217 and the imported account A1, which holds £5,000. */
+export async function createImportedPayer() {
+  const client = await createImportedClient({ cash_accounts: [{}] });
+  const [id] = await readColumn('cash_accounts', 'id');
+  return { client, account: { id, currency: 'GBP' } };
+}
