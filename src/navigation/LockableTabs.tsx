@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { FlashMessageHost } from '../components/modals/FlashMessageHost';
@@ -38,5 +38,9 @@ export function LockableTabs({ isLocked }: { isLocked: boolean }): ReactElement 
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views, and a stack may report its top screen as dismissed.
+  hidden: Platform.select({
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });

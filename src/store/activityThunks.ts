@@ -25,7 +25,7 @@ export function sendKeepAliveIfDue(): AppThunk {
     const { session, deviceStatus } = getState();
     if (session.status !== 'active' || !session.hasUnreportedActivity || deviceStatus.isOffline) return;
 
-    if (deviceStatus.isInBackground || Date.now() - session.lastKeepAliveAt >= KEEP_ALIVE_THROTTLE_MS) {
+    if (deviceStatus.isInBackground || Date.now() - session.lastReportAt >= KEEP_ALIVE_THROTTLE_MS) {
       void dispatch(api.endpoints.keepSessionAlive.initiate(undefined, { track: false }));
     }
   };

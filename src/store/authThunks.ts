@@ -1,8 +1,9 @@
 import { api, type RecoveryRequest, type SignInRequest } from '../services/api/api.generated';
 import { toApiError, type ApiError } from '../services/api/apiError';
 import { checkPinHash } from '../services/storage/pinHash';
+import { selectIsPinCheckedOffline } from './selectors';
 import { cacheUnlocked, sessionEnded, sessionStarted, type SignInNotice } from './sessionSlice';
-import type { AppThunk, RootState } from './storeTypes';
+import type { AppThunk } from './storeTypes';
 
 /** Resolves to the failure, or to null on success. */
 type AuthThunk = AppThunk<Promise<ApiError | null>>;
@@ -57,17 +58,13 @@ function unlockCache(pin: string): AuthThunk {
   };
 }
 
-function shouldCheckPinOffline({ deviceStatus, offlineCache }: RootState): boolean {
-  return deviceStatus.isOffline && offlineCache.hasPinHash;
-}
-
 /** Verifies `pin` with the server or, if that cannot be reached, against the stored hash. */
 export function verifyPin(pin: string): AuthThunk {
   return async (dispatch, getState) => {
-    if (!shouldCheckPinOffline(getState())) {
+    if (!selectIsPinCheckedOffline(getState())) {
       const result = await dispatch(api.endpoints.submitPin.initiate({ pin }, UNTRACKED));
       const error = result.error ? toApiError(result.error) : null;
-      if (error?.code !== 'offline' || !shouldCheckPinOffline(getState())) return error;
+      if (error?.code !== 'offline' || !selectIsPinCheckedOffline(getState())) return error;
     }
     return dispatch(unlockCache(pin)).catch(toApiError);
   };

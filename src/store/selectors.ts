@@ -17,6 +17,10 @@ export function selectIsOffline(state: RootState): boolean {
   return state.deviceStatus.isOffline;
 }
 
+export function selectIsPinCheckedOffline({ deviceStatus, offlineCache }: RootState): boolean {
+  return deviceStatus.isOffline && offlineCache.hasPinHash;
+}
+
 /** Returns the step that stands between the client and the tabs, or null if the tabs are open. */
 export function selectAuthStep({ session, deviceStatus, offlineCache }: RootState): AuthStep | null {
   if (deviceStatus.isOffline && session.isCacheUnlocked) return null;

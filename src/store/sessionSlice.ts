@@ -14,6 +14,9 @@ export type SignInNotice =
   | 'password_recovery'
   | 'pin_recovery';
 
+/** Why PIN entry will next be shown. */
+export type PinReason = 'sign_in' | 'recovery' | 'idle' | 'reconnection';
+
 /** Times are milliseconds on the device's clock. */
 export interface Session {
   /** `idle` follows an idle timeout, whereas `pin_required` is a step of an unfinished sign-in. */
@@ -24,10 +27,12 @@ export interface Session {
   expiresAt: number;
   idleTimeoutMs: number;
   lastActivityAt: number;
-  lastKeepAliveAt: number;
+  /** When the app last sent a keep-alive, a PIN or a credential change. */
+  lastReportAt: number;
   hasUnreportedActivity: boolean;
   /** Whether the offline PIN check has opened the cache. It never opens the server's session. */
   isCacheUnlocked: boolean;
+  pinReason: PinReason;
   notice: SignInNotice | null;
 }
 
@@ -43,9 +48,10 @@ const initialState: Session = {
   expiresAt: 0,
   idleTimeoutMs: 0,
   lastActivityAt: 0,
-  lastKeepAliveAt: 0,
+  lastReportAt: 0,
   hasUnreportedActivity: false,
   isCacheUnlocked: false,
+  pinReason: 'sign_in',
   notice: null,
 };
 
@@ -55,7 +61,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted(_session, { payload }: PayloadAction<SessionStart>) {
+    sessionStarted({ pinReason }, { payload }: PayloadAction<SessionStart>) {
       return {
         ...initialState,
         status: payload.sessionState,
@@ -64,6 +70,7 @@ export const sessionSlice = createSlice({
         expiresAt: payload.signedInAt + secondsToMilliseconds(payload.expiresInSeconds),
         idleTimeoutMs: secondsToMilliseconds(payload.idleTimeoutSeconds),
         lastActivityAt: payload.signedInAt,
+        pinReason: pinReason === 'recovery' ? 'recovery' : 'sign_in',
       };
     },
     /** The server refused a request because its session is in another state. */
@@ -85,11 +92,12 @@ export const sessionSlice = createSlice({
       session.notice = 'expired';
     },
     /** Ends the session and wipes the offline cache. The payload is null when the client signs out. */
-    sessionEnded({ externalId }, { payload: notice }: PayloadAction<SignInNotice | null>) {
-      return notice === null ? initialState : { ...initialState, externalId, notice };
+    sessionEnded({ externalId, pinReason }, { payload: notice }: PayloadAction<SignInNotice | null>) {
+      return notice === null ? initialState : { ...initialState, externalId, pinReason, notice };
     },
     cacheUnlocked(session, { payload: now }: PayloadAction<number>) {
       session.isCacheUnlocked = true;
+      session.pinReason = 'reconnection';
       session.lastActivityAt = now;
     },
     cacheLocked(session) {
@@ -101,14 +109,20 @@ export const sessionSlice = createSlice({
       .addMatcher(signIn.matchPending, (session) => {
         session.notice = null;
       })
+      .addMatcher(isAnyOf(submitPin.matchPending, changeCredential.matchPending), (session, action) => {
+        session.lastReportAt = action.meta.startedTimeStamp;
+      })
       .addMatcher(isAnyOf(submitPin.matchFulfilled, changeCredential.matchFulfilled), (session, action) => {
+        // A response that waited in the background past the idle timeout must not open the tabs.
+        const isLate = action.meta.fulfilledTimeStamp - session.lastReportAt >= session.idleTimeoutMs;
+        if (isLate) return;
         session.status = action.payload.sessionState;
-        session.lastActivityAt = action.meta.fulfilledTimeStamp;
-        session.lastKeepAliveAt = action.meta.fulfilledTimeStamp;
+        session.lastActivityAt = session.lastReportAt;
+        session.pinReason = 'idle';
         session.isCacheUnlocked = false;
       })
       .addMatcher(keepSessionAlive.matchPending, (session, action) => {
-        session.lastKeepAliveAt = action.meta.startedTimeStamp;
+        session.lastReportAt = action.meta.startedTimeStamp;
         session.hasUnreportedActivity = false;
       })
       .addMatcher(keepSessionAlive.matchRejected, (session) => {
@@ -118,6 +132,7 @@ export const sessionSlice = createSlice({
         const { externalId, kind } = action.meta.arg.originalArgs;
         session.externalId = externalId;
         session.notice = `${kind}_recovery`;
+        if (kind === 'pin') session.pinReason = 'recovery';
       });
   },
 });

@@ -5,14 +5,21 @@ import { SignOutDialog } from '../../components/modals/SignOutDialog';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { verifyPin } from '../../store/authThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsPinCheckedOffline } from '../../store/selectors';
+import type { PinReason } from '../../store/sessionSlice';
 import type { RootState } from '../../store/storeTypes';
 import type { AuthScreenProps } from '../../types/authNavigation';
 
-function selectPromptMessage({ session, deviceStatus, offlineCache }: RootState): string {
-  if (deviceStatus.isOffline && offlineCache.hasPinHash)
-    return 'You’re offline. It opens your saved figures.';
-  if (session.status === 'idle') return 'Locked after 5 minutes without activity';
-  return 'One more step to sign in';
+const PROMPT_MESSAGES: Record<PinReason, string> = {
+  sign_in: 'One more step to sign in',
+  recovery: 'Use the temporary PIN from the e-mail',
+  idle: 'Locked after 5 minutes without activity',
+  reconnection: 'Back online. Unlock the latest figures.',
+};
+
+function selectPromptMessage(state: RootState): string {
+  if (selectIsPinCheckedOffline(state)) return 'Offline. Unlock your saved figures.';
+  return PROMPT_MESSAGES[state.session.pinReason];
 }
 
 export function PinEntryScreen({ navigation }: AuthScreenProps<'AuthStep'>): ReactElement {
