@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/common/AppText';
+import type { IconName } from '../../components/common/Icon';
+import { IconDisc } from '../../components/common/IconDisc';
+import { ListRow } from '../../components/lists/ListRow';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { joinLabels } from '../../utils/text';
+
+const ICON_DISC_SIZE = 34;
+
+interface SettingRowProps {
+  icon: IconName;
+  title: string;
+  value?: string;
+  /** Disables the row, and says why, while the app is offline. */
+  needsConnection?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function SettingRow({
+  icon,
+  title,
+  value,
+  needsConnection = false,
+  isDisabled = false,
+  onPress,
+}: SettingRowProps): ReactElement {
+  const lacksConnection = useIsOffline() && needsConnection;
+  const subtitle = lacksConnection ? 'Needs a connection' : undefined;
+
+  return (
+    <ListRow
+      leading={<IconDisc icon={icon} size={ICON_DISC_SIZE} />}
+      title={title}
+      subtitle={subtitle}
+      trailing={value !== undefined && <AppText color="textMuted">{value}</AppText>}
+      accessibilityLabel={joinLabels(title, value, subtitle)}
+      hasChevron
+      isDisabled={isDisabled || lacksConnection}
+      onPress={onPress}
+    />
+  );
+}
