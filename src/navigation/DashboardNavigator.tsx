@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { PerformanceScreen } from '../screens/dashboard/PerformanceScreen';
+import { HoldingDetailScreen } from '../screens/portfolio/HoldingDetailScreen';
+import { MaturitiesScreen } from '../screens/portfolio/MaturitiesScreen';
+import { PortfolioDetailScreen } from '../screens/portfolio/PortfolioDetailScreen';
 import type { DashboardStackParamList } from '../types/dashboardNavigation';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
@@ -16,6 +19,9 @@ export function DashboardNavigator(): ReactElement {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="Performance" component={PerformanceScreen} />
+      <Stack.Screen name="Maturities" component={MaturitiesScreen} />
+      <Stack.Screen name="PortfolioDetail" component={PortfolioDetailScreen} />
+      <Stack.Screen name="HoldingDetail" component={HoldingDetailScreen} />
     </Stack.Navigator>
   );
 }

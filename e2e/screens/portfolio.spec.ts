@@ -1,0 +1,125 @@
+import { expect } from '@playwright/test';
+
+import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
+import { openTab, pressButton, signIn } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { createClient } from '../support/clients';
+import { getRelativeDate } from '../support/dates';
+import { importPortfolio } from '../support/importPortfolio';
+import { failRequests, goOffline, suspendRequests } from '../support/network';
+import { test } from '../support/test';
+
+const LONG_NAME = 'Global Growth and Income Settlement for the Hartley Children';
+
+async function pressFirst(page, name, role = 'button') {
+  await page.getByRole(role, { name }).first().click();
+}
+
+async function openPortfolio(page, client = TEST_LOGINS.established) {
+  await signIn(page, client);
+  await pressFirst(page, /^Global Growth/);
+}
+
+async function captureWithText(page, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `portfolio-${name}`);
+}
+
+test('holdings and maturities', async ({ page }) => {
+  await openPortfolio(page);
+  await captureWithText(page, 'holdings', 'Unrealised P/L');
+  await pressFirst(page, /unrealised/);
+  await captureWithText(page, 'holding', 'Market value');
+  await page.getByTestId('transaction-list').getByRole('button').nth(3).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'portfolio-holding-scrolled');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Search holdings');
+  await page.getByRole('searchbox').fill('no such holding');
+  await captureWithText(page, 'holdings-no-matches', 'No matching holdings');
+  await openTab(page, 'Maturities');
+  await captureWithText(page, 'maturities', 'Maturing by year');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Maturities');
+  await captureWithText(page, 'maturities-all', 'Maturing by year');
+});
+
+test('transactions', async ({ page }) => {
+  await openPortfolio(page);
+  await openTab(page, 'Transactions');
+  await captureWithText(page, 'transactions', 'Dividend');
+  await pressFirst(page, /Dividend/);
+  await captureWithText(page, 'transaction', 'Value date');
+  await pressButton(page, 'Close');
+  await pressFirst(page, /^Date range/);
+  await captureWithText(page, 'transactions-dates', 'Last tax year');
+  await pressFirst(page, 'Custom range', 'radio');
+  await pressFirst(page, /^To,/);
+  await page.getByLabel('Calendar').fill(getRelativeDate(-90));
+  await pressButton(page, 'Done');
+  await captureWithText(page, 'transactions-reversed-range', 'on or after the From date');
+  await pressFirst(page, /^From,/);
+  await page.getByLabel('Calendar').fill(getRelativeDate(-500));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Show transactions');
+  await pressButton(page, 'Search transactions');
+  await page.getByRole('searchbox').fill('no such transaction');
+  await captureWithText(page, 'transactions-no-matches', 'No matching transactions');
+});
+
+test('loading, error and offline', async ({ page }) => {
+  await suspendRequests(page, '/portfolios/*/positions/*');
+  await suspendRequests(page, '/portfolios/*/transactions');
+  await failRequests(page, '/portfolios/*/maturities');
+  await openPortfolio(page);
+  await pressFirst(page, /unrealised/);
+  await captureScreen(page, 'portfolio-holding-loading');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Transactions');
+  await captureScreen(page, 'portfolio-transactions-loading');
+  await openTab(page, 'Maturities');
+  await captureWithText(page, 'error', 'Retry');
+  await goOffline(page);
+  await captureWithText(page, 'offline', 'needs a connection');
+});
+
+test('cash only', async ({ page }) => {
+  const client = await createClient();
+  await importPortfolio(client, {
+    cashAccounts: [{ ledger_balance: '86420.15' }, { currency: 'USD', ledger_balance: '12700' }],
+  });
+  await openPortfolio(page, client);
+  await captureWithText(page, 'holdings-cash-only', 'GBP cash account');
+  await openTab(page, 'Maturities');
+  await captureWithText(page, 'maturities-empty', 'No upcoming maturities');
+  await openTab(page, 'Transactions');
+  await captureWithText(page, 'transactions-empty', 'No transactions yet');
+});
+
+test('long names, large amounts and a negative total', async ({ page }) => {
+  const client = await createClient();
+  const bond = {
+    name: 'European Bank for Reconstruction and Development 4.125% 2027',
+    asset_class: 'fixed_income',
+    price_unit: 'percent',
+    quantity: '148000000',
+    price: '100',
+    price_date: getRelativeDate(-14),
+    market_value_local: '148000000',
+    cost_local: '160500000',
+    maturity_date: getRelativeDate(21),
+  };
+  await importPortfolio(client, {
+    name: LONG_NAME,
+    holdings: [bond],
+    cashAccounts: [{ ledger_balance: '-296000000' }],
+    transactions: [{ type: 'withdrawal', amount: '-148000000', currency: 'CHF', description: LONG_NAME }],
+  });
+  await openPortfolio(page, client);
+  await captureWithText(page, 'extreme-holdings', 'Unrealised P/L');
+  await openTab(page, 'Transactions');
+  await captureWithText(page, 'extreme-transactions', 'Withdrawal');
+  await openTab(page, 'Maturities');
+  await captureWithText(page, 'extreme-maturities', 'Maturing by year');
+  await pressFirst(page, /^European Bank/);
+  await captureWithText(page, 'extreme-holding', 'Market value');
+});

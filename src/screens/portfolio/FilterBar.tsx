@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow } from '../../components/common/ChipRow';
+import { IconButton } from '../../components/common/IconButton';
+import { SearchField } from '../../components/forms/SearchField';
+import { SPACING } from '../../constants/layout';
+
+interface FilterBarProps {
+  searchLabel: string;
+  /** Null while the search field is closed. */
+  search: string | null;
+  onSearchChange: (search: string | null) => void;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A segment's chips, with its search and one more button always in view beside them. */
+export function FilterBar({
+  searchLabel,
+  search,
+  onSearchChange,
+  action,
+  children,
+}: FilterBarProps): ReactElement {
+  return (
+    <View>
+      {search !== null && (
+        <SearchField
+          label={searchLabel}
+          value={search}
+          onChangeText={onSearchChange}
+          onCancel={() => onSearchChange(null)}
+        />
+      )}
+      <View style={styles.row}>
+        <View style={styles.chips}>
+          <ChipRow>{children}</ChipRow>
+        </View>
+        <View style={styles.buttons}>
+          {search === null && (
+            <IconButton
+              icon="search-outline"
+              variant="outlined"
+              accessibilityLabel={searchLabel}
+              onPress={() => onSearchChange('')}
+            />
+          )}
+          {action}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  chips: { flex: 1 },
+  buttons: { flexDirection: 'row', paddingTop: SPACING.xs, paddingRight: SPACING.lg - SPACING.xxs },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { BackHeader } from '../../components/common/BackHeader';
+import { Screen } from '../../components/common/Screen';
+import { useListMaturitiesQuery } from '../../services/api/api.generated';
+import type { DashboardScreenProps } from '../../types/mainTabNavigation';
+import { MaturitiesView } from './maturities/MaturitiesView';
+
+export function MaturitiesScreen({ navigation }: DashboardScreenProps<'Maturities'>): ReactElement {
+  const query = useListMaturitiesQuery();
+  return (
+    <Screen>
+      <BackHeader title="Maturities" onBack={navigation.goBack} />
+      <MaturitiesView
+        query={query}
+        hasPortfolioNames
+        onOpen={({ portfolioId, instrumentId }) =>
+          navigation.navigate('HoldingDetail', { portfolioId, instrumentId })
+        }
+      />
+    </Screen>
+  );
+}
