@@ -41,7 +41,7 @@ export function ChartTouchArea({
       .withTestId('chart-tap')
       .runOnJS(true)
       .maxDistance(DRAG_THRESHOLD)
-      .onStart(selectNearest);
+      .onEnd(selectNearest);
     return Gesture.Race(pan, tap);
   }, [positions, onSelect]);
 

@@ -30,7 +30,7 @@ export function Donut({ title, shares, currency, selectedIndex, onSelect }: Donu
       Gesture.Tap()
         .withTestId('donut-tap')
         .runOnJS(true)
-        .onStart((touch) => {
+        .onEnd((touch) => {
           const index = findSliceIndex(slices, touch);
           if (index !== null) onSelect(index);
         }),
