@@ -1,6 +1,6 @@
 import type { Mailer, MailMessage } from '../src/mail/mailer.js';
 
-interface Mailbox extends Mailer {
+export interface Mailbox extends Mailer {
   listMessages(recipient: string): MailMessage[];
 }
 

@@ -8,6 +8,7 @@ import { exitWithError } from '../src/exitWithError.js';
 import { startServer } from '../src/startServer.js';
 import { createConsoleMailbox } from './createConsoleMailbox.js';
 import { DEV_DATABASE_URL } from './databaseAdministration.js';
+import { createDevRouter } from './devRoutes.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
@@ -21,12 +22,10 @@ const DEV_SETTINGS = {
 
 const mailbox = createConsoleMailbox();
 
-/** The production app, plus CORS for the browser preview and a view of the mailbox for the browser tests. */
+/** The production app, plus CORS for the browser preview and the routes that browser tests use. */
 function createDevApp(context: ServerContext, config: ServerConfig): Express {
   return express()
-    .get('/dev/mailbox/:recipient', (request, response) => {
-      response.json(mailbox.listMessages(request.params.recipient));
-    })
+    .use('/dev', createDevRouter(context, mailbox))
     .use(cors({ exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_SECONDS }))
     .use(createApp(context, config));
 }
