@@ -9,6 +9,8 @@ import { hashToken } from '../../src/http/bearerTokens.js';
 import { insertStaffToken } from '../../src/modules/staff/staffTokenRepository.js';
 import { createConsoleMailbox } from '../createConsoleMailbox.js';
 import { seedClients } from './seedClients.js';
+import { seedDocuments } from './seedDocuments.js';
+import { seedPayments } from './seedPayments.js';
 import { seedPortfolios } from './seedPortfolios.js';
 import { TEST_STAFF_NAME, TEST_STAFF_TOKEN } from './testLogins.js';
 
@@ -33,6 +35,8 @@ export async function seedDatabase(databaseUrl: string): Promise<void> {
     await seedStaffToken(context);
     const userId = await seedClients(context);
     await seedPortfolios(context);
+    await seedPayments(context, userId);
+    await seedDocuments(context, userId);
   } finally {
     await pool.end();
   }
