@@ -3,6 +3,7 @@ import { basename, resolve } from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
+import { Agent } from 'undici';
 
 import { OPERATIONS } from '../http/contract.js';
 import { isTimestamp } from '../http/formats.js';
@@ -13,6 +14,7 @@ import { findImportFiles } from './findImportFiles.js';
 import { formatImportReport, formatRowErrors } from './formatImportReport.js';
 
 const MAX_UPLOAD_BYTES = OPERATIONS.find(({ operationId }) => operationId === 'createImport')?.maxUploadBytes;
+const RESPONSE_TIMEOUT_MS = 3_600_000;
 const LOG_PROGRESS_INTERVAL_MS = 10_000;
 
 interface ImportOptions extends AdminApiOptions {
@@ -78,6 +80,8 @@ async function uploadWithProgress({ formData, sizeBytes }: ImportForm, options: 
       headers,
       body: body?.pipeThrough(byteCounter),
       duplex: 'half',
+      // The default of 5 minutes is too short for a large import that waits for another.
+      dispatcher: new Agent({ headersTimeout: RESPONSE_TIMEOUT_MS }),
     });
     return response.body;
   } finally {

@@ -12,6 +12,7 @@ describe('row checks', () => {
     ['an unknown instrument', { transactions: [{ instrument_id: 'I9' }] }, 'instrument_id', 'unknown'],
     ['a price after the business date', { positions: [{ price_date: TUESDAY }] }, 'price_date', 'after businessDate'],
     ['a snapshot after the business date', { snapshots: [{ date: TUESDAY }] }, 'date', 'after businessDate'],
+    ['a month-first trade date that reads as a future one', { transactions: [{ trade_date: '01/04/2027' }] }, 'trade_date', 'day first'],
     ['a rate in the future', { fx_rates: [{ date: '2027-04-01' }] }, 'date', 'after today'],
     ['a closing date in the future', { portfolios: [{ closed_date: '2027-04-01' }] }, 'closed_date', 'after today'],
     ['a positive withdrawal', { transactions: [{ type: 'withdrawal' }] }, 'amount', 'negative for a withdrawal'],

@@ -6,7 +6,7 @@ const DATE_LIMIT_COLUMNS = { businessDate: 'business_date', today: 'today' };
 function createDateLimitCheck(file: ImportFileName, column: string, limit: keyof typeof DATE_LIMIT_COLUMNS): RowCheck {
   const limitSql = `(SELECT ${DATE_LIMIT_COLUMNS[limit]} FROM current_import)`;
   const sql = `
-    SELECT line, ${column}, format('${column} is after ${limit}=%s', ${limitSql})
+    SELECT line, ${column}, format('${column} is after ${limit}=%s (a date such as 06/04/2026 is read day first)', ${limitSql})
     FROM staged_${file}
     WHERE ${column} > ${limitSql}`;
   return { file, column, sql };
@@ -15,6 +15,7 @@ function createDateLimitCheck(file: ImportFileName, column: string, limit: keyof
 export const VALUE_CHECKS: RowCheck[] = [
   createDateLimitCheck('positions', 'price_date', 'businessDate'),
   createDateLimitCheck('snapshots', 'date', 'businessDate'),
+  createDateLimitCheck('transactions', 'trade_date', 'today'),
   createDateLimitCheck('portfolios', 'closed_date', 'today'),
   createDateLimitCheck('cash_accounts', 'closed_date', 'today'),
   createDateLimitCheck('fx_rates', 'date', 'today'),

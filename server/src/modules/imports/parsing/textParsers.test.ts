@@ -25,6 +25,8 @@ describe('text cells', () => {
     ['£', 'three-letter', parseCurrency],
     ['maybe', 'true or false', parseBoolean],
     ['1.23457E+11', 'scientific notation', parseId],
+    ['20004417.0', 'formatted as a number', parseId],
+    ['20,004,417', 'formatted as a number', parseId],
     ['a\u0000b', 'control character', parseText],
   ])('refuses %j with its cause', (text, expectedCause, parseCell) => {
     expect(parseCell(text).reason).toContain(expectedCause);

@@ -4,6 +4,7 @@ const MAX_TEXT_LENGTH = 500;
 const MAX_ID_LENGTH = 100;
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const NUMBER_FORMAT_PATTERN = /^(?:\d+\.00?|\d{1,3}(?:,\d{3})+(?:\.00)?)$/;
 /** Market data writes a minor unit with a lower-case last letter: GBp, ZAc. */
 const MINOR_UNIT_PATTERN = /^[A-Z]{2}[a-z]$/;
 
@@ -21,6 +22,9 @@ export function parseId(text: string): string | InvalidCell {
   if (text.length > MAX_ID_LENGTH) return { reason: `is longer than ${MAX_ID_LENGTH} characters` };
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     return { reason: 'has been rounded to scientific notation by a spreadsheet; export the column as text' };
+  }
+  if (NUMBER_FORMAT_PATTERN.test(text)) {
+    return { reason: 'has been formatted as a number; export the column as text' };
   }
   return parseText(text);
 }
