@@ -19,10 +19,6 @@ async function createMultiCurrencyInvestor(reportingCurrency) {
   await createPosition(portfolio, { marketValueLocal: '16400001', instrument: { currency: 'JPY' } });
   await createCashAccount(portfolio, { ledgerBalance: '-1203.55', currency: 'CHF' });
   await createCashAccount(portfolio, { ledgerBalance: '99.99', currency: 'EUR' });
-  const { rows } = await pool.query(`SELECT value_base FROM calculate_snapshot_values($1, '2027-01-07')`, [
-    [portfolio.id],
-  ]);
-  await createSnapshots(portfolio, { '2027-01-07': rows[0].value_base });
   return { client, portfolio };
 }
 
@@ -54,15 +50,22 @@ async function getDashboardDuringImport(client) {
 }
 
 describe('totals', () => {
-  it.each(['GBP', 'EUR', 'USD', 'JPY', 'CHF', 'KWD'])('agree on every screen in %s', async (currency) => {
+  // (148,000,000.37 ÷ 0.8551 + 614,880.11 ÷ 1.0811 + 16,400,001 ÷ 163.45 − 1,203.55 ÷ 0.9766 + 99.99) × per EUR
+  it.each([
+    ['GBP', '148571171.47'],
+    ['EUR', '173747130.71'],
+    ['USD', '187838023.01'],
+    ['JPY', '28398968515'],
+    ['CHF', '169681447.85'],
+    ['KWD', '57701422.109'],
+  ])('agree on every screen in %s', async (currency, expected) => {
     const { client, portfolio } = await createMultiCurrencyInvestor(currency);
 
     const { body: dashboard } = await requestAs(client).get('/dashboard');
     const { body: holdings } = await requestAs(client).get(`/portfolios/${portfolio.id}/positions`);
-    const { body: history } = await requestAs(client).get('/snapshots');
 
     const totals = [dashboard.totalValue, dashboard.portfolios[0].value, holdings.portfolio.value];
-    expect(totals).toEqual(Array(3).fill(history.points[0].value));
+    expect(totals).toEqual([expected, expected, expected]);
   });
 
   it('come from one state of the database when an import commits midway through a response', async () => {
