@@ -7,8 +7,8 @@ import { RESUME_CREDENTIAL_MAIL_JOB, SEND_CREDENTIAL_MAIL_JOB } from './recovery
 import { deleteResetRequestsBefore } from './recovery/resetRequestRepository.js';
 import { deleteExpiredSessions } from './sessions/sessionRepository.js';
 
-/** The recovery limit looks back 24 hours, and the payment queue's recovery flag 72. */
-const RESET_REQUEST_RETENTION_DAYS = 7;
+/** The payment queue flags a recovery shortly before a submission, and a payment can wait 90 days after that. */
+const RESET_REQUEST_RETENTION_DAYS = 100;
 const UNKNOWN_USER_RETENTION_DAYS = 365;
 
 const DELETE_EXPIRED_AUTH_ROWS_JOB: Job = {

@@ -63,7 +63,7 @@ export function findTemporaryCredential(
   );
 }
 
-/** Returns the hashes of the temporary credentials of `kind` that were used, or have not been voided. */
+/** Returns the two latest hashes of `kind`, which cover the last one used and any issued since. */
 export async function listTemporaryHashes(
   transaction: Transaction,
   userId: string,
@@ -73,7 +73,9 @@ export async function listTemporaryHashes(
     transaction,
     `SELECT temp_hash AS hash
      FROM credential_reset_requests
-     WHERE user_id = $1 AND kind = $2 AND temp_hash IS NOT NULL AND voided_at IS NULL`,
+     WHERE user_id = $1 AND kind = $2 AND temp_hash IS NOT NULL AND voided_at IS NULL
+     ORDER BY expires_at DESC
+     LIMIT 2`,
     [userId, kind],
   );
   return rows.map(({ hash }) => hash);
