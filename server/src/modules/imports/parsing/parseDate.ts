@@ -7,6 +7,9 @@ const MAX_YEAR = 2999;
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 
+/** Days 1 to 28 exist in every month, so most dates need no calendar. */
+const COMMON_DATE_PATTERN = /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
 /** Any other time, or any other UTC offset, could belong to the neighbouring day in London. */
 const MIDNIGHT_SUFFIX_PATTERN = /[T ]0?0:00(?::00(?:\.0+)?)?(?:Z|\+00:?00)?$/;
 
@@ -34,6 +37,8 @@ function composeDate(year: number, month: number, day: number): string | Invalid
 }
 
 export function parseDate(text: string): string | InvalidCell {
+  if (COMMON_DATE_PATTERN.test(text)) return text;
+
   const dateText = text.replace(MIDNIGHT_SUFFIX_PATTERN, '');
   for (const pattern of DATE_PATTERNS) {
     const { year, month, day } = pattern.exec(dateText)?.groups ?? {};

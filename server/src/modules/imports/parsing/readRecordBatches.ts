@@ -34,7 +34,9 @@ interface StartPosition {
 /** csv-parse's own count takes a quoted CRLF for two lines. */
 function countLines(cells: string[]): number {
   let lineCount = 1;
-  for (const cell of cells) lineCount += cell.match(LINE_END_PATTERN)?.length ?? 0;
+  for (const cell of cells) {
+    if (cell.includes('\n') || cell.includes('\r')) lineCount += cell.split(LINE_END_PATTERN).length - 1;
+  }
   return lineCount;
 }
 

@@ -76,10 +76,10 @@ function buildValuationSql(localValuesTable: string): string {
     FROM amounts
     LEFT JOIN rates USING (currency, base_currency, rate_date)
     GROUP BY portfolio_id, date
-    -- A supplied snapshot wins.
-    HAVING NOT EXISTS (
-      SELECT FROM valuation_snapshots WHERE portfolio_id = amounts.portfolio_id AND date = amounts.date AND NOT is_derived
-    )`;
+    -- A supplied snapshot wins. NOT EXISTS would be planned as a scan of every snapshot.
+    HAVING (
+      SELECT is_derived FROM valuation_snapshots WHERE portfolio_id = amounts.portfolio_id AND date = amounts.date
+    ) IS NOT FALSE`;
 }
 
 async function writeValuation(transaction: Transaction, localValuesTable: string, snapshotsTable: string): Promise<void> {
