@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/modals/OptionSheet';
 import type { Profile } from '../../services/api/api.generated';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useUpdateSettingsMutation } from '../../services/api/profileApi';
-import { listCurrencyOptions } from './listCurrencyOptions';
+import { listCurrencyOptions } from '../../utils/listCurrencyOptions';
 import { SettingRow } from './SettingRow';
 
 export function ReportingCurrencyRow({ profile }: { profile: Profile | undefined }): ReactElement {

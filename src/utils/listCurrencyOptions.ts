@@ -1,4 +1,4 @@
-import type { Option } from '../../types/option';
+import type { Option } from '../types/option';
 
 const MAIN_CURRENCIES = ['GBP', 'EUR', 'USD', 'CHF'];
 
