@@ -11,8 +11,8 @@ import { submitConfirmedDraft } from '../../src/modules/payments/drafts/submitDr
 import { queueDuePayments } from '../../src/modules/payments/paymentJobs.js';
 import { cancelPayment } from '../../src/modules/payments/paymentService.js';
 import { SAMPLE_PAYMENTS, UNPAID_BENEFICIARY, type SamplePayment } from './samplePayments.js';
+import { TEST_STAFF_NAME } from './testLogins.js';
 
-const APPROVER_NAME = 'Priya Shah';
 const REJECT_REASON = 'The beneficiary’s bank tells us that this account is closed. Please ask them for new details.';
 
 /** Long enough for the job to queue a payment that is due. */
@@ -25,8 +25,8 @@ function freezeClock(context: ServerContext, time: Date): ServerContext {
 async function advancePayment(context: ServerContext, userId: string, paymentId: string, status: Schemas['PaymentStatus']): Promise<void> {
   await queueDuePayments(context);
   if (status === 'cancelled') await cancelPayment(context, userId, paymentId);
-  if (status === 'executed') await executePayment(context, APPROVER_NAME, paymentId);
-  if (status === 'rejected') await rejectPayment(context, APPROVER_NAME, paymentId, REJECT_REASON);
+  if (status === 'executed') await executePayment(context, TEST_STAFF_NAME, paymentId);
+  if (status === 'rejected') await rejectPayment(context, TEST_STAFF_NAME, paymentId, REJECT_REASON);
 }
 
 async function seedPayment(context: ServerContext, userId: string, cashAccountId: string, { status, submittedDaysAgo, dueAfterDays, ...input }: SamplePayment): Promise<void> {
