@@ -1,0 +1,73 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+
+import { IconButton } from '../../../components/common/IconButton';
+import { QueryView } from '../../../components/common/QueryView';
+import { Screen } from '../../../components/common/Screen';
+import { StateView } from '../../../components/common/StateView';
+import { TitleHeader } from '../../../components/common/TitleHeader';
+import { ListSkeleton } from '../../../components/lists/ListSkeleton';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useListPaymentPagesInfiniteQuery } from '../../../services/api/paymentsApi';
+import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
+import { PaymentList } from './PaymentList';
+import { PaymentListActions } from './PaymentListActions';
+import { PaymentNoticeModal } from './PaymentNoticeModal';
+
+export function PaymentsScreen({ navigation }: PaymentsScreenProps<'Payments'>): ReactElement {
+  const isOffline = useIsOffline();
+  const query = useListPaymentPagesInfiniteQuery();
+  const { refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  const isEmpty = query.data?.pages[0]?.items.length === 0;
+
+  // The bank and the other screens of this stack both change statuses.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  const openForm = (): void => navigation.navigate('PaymentForm');
+  const openBeneficiaries = (): void => navigation.navigate('Beneficiaries');
+
+  return (
+    <Screen>
+      <TitleHeader
+        title="Payments"
+        actions={
+          isEmpty && (
+            <IconButton
+              icon="people-outline"
+              accessibilityLabel="Beneficiaries"
+              variant="onGradient"
+              onPress={openBeneficiaries}
+            />
+          )
+        }
+      />
+      {!isEmpty && <PaymentListActions onNewPayment={openForm} onBeneficiaries={openBeneficiaries} />}
+      <QueryView query={query} skeleton={<ListSkeleton />} errorTitle="We couldn’t load your payments">
+        {({ pages }) =>
+          isEmpty ? (
+            <StateView
+              kind="empty"
+              icon="paper-plane-outline"
+              title="No payments yet"
+              message={
+                isOffline
+                  ? 'Payments need a connection.'
+                  : 'Pay anyone in the UK or abroad from your cash accounts.'
+              }
+              action={{ label: 'New payment', onPress: openForm, isDisabled: isOffline }}
+            />
+          ) : (
+            <PaymentList
+              pages={pages}
+              isLoadingMore={isFetchingNextPage}
+              onRefresh={refetch}
+              onEndReached={hasNextPage ? fetchNextPage : undefined}
+              onSelect={(paymentId) => navigation.navigate('PaymentDetail', { paymentId })}
+            />
+          )
+        }
+      </QueryView>
+      <PaymentNoticeModal />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Notice } from '../../../components/common/Notice';
+import { ScrollContent } from '../../../components/common/ScrollContent';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { SPACING } from '../../../constants/layout';
+import type { Payment, PaymentWarning } from '../../../services/api/api.generated';
+import { PaymentCard } from '../common/PaymentCard';
+import { describeCancellation } from '../common/paymentText';
+import { useLeaveGuard } from '../common/useLeaveGuard';
+import { SubmissionPanel } from './SubmissionPanel';
+import { useSubmission } from './useSubmission';
+
+/** The height of the panel with its keypad, without the bottom inset. */
+const PIN_PANEL_HEIGHT = 332;
+
+const WARNINGS: Record<PaymentWarning, { title: string; message: string }> = {
+  first_payment: {
+    title: 'First payment to these details.',
+    message: 'Check them with the beneficiary on a number you trust.',
+  },
+  possible_duplicate: {
+    title: 'This may be a duplicate.',
+    message: 'You sent the same amount to these details in the last 24 hours.',
+  },
+};
+
+interface PaymentReviewProps {
+  draft: Payment;
+  onEdit: () => void;
+  /** Leaves the form too, so that a payment of unknown outcome is not entered a second time. */
+  onExit: () => void;
+}
+
+export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { submission, submitDraft } = useSubmission(draft);
+  const leaveGuard = useLeaveGuard(submission.step === 'sending' || submission.step === 'checking');
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  return (
+    <View
+      testID="review"
+      onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+      style={styles.body}
+    >
+      <ScrollContent
+        tabIndex={0}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        contentContainerStyle={styles.content}
+      >
+        <PaymentCard payment={draft} />
+        {draft.warnings.map((warning) => (
+          <Notice key={warning} kind="warning" {...WARNINGS[warning]} />
+        ))}
+      </ScrollContent>
+      <SubmissionPanel
+        submission={submission}
+        cancellationText={describeCancellation(draft)}
+        doesKeypadFit={contentHeight + PIN_PANEL_HEIGHT + insets.bottom <= bodyHeight}
+        onSubmit={submitDraft}
+        onEdit={onEdit}
+      />
+      <ConfirmDialog
+        {...leaveGuard}
+        icon="hourglass-outline"
+        title="We’re still checking"
+        message="If this payment reached us, it will appear in your payments. Look there before you pay again."
+        confirmLabel="Go to payments"
+        cancelLabel="Keep waiting"
+        onConfirm={onExit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../../components/common/AppText';
+import { RADIUS, SPACING } from '../../../constants/layout';
+import { BAR_MAX_FONT_SCALE } from '../../../constants/typography';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { joinLabels } from '../../../utils/text';
+
+interface ReviewPanelProps {
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+/** The panel at the foot of Review. It announces each new title with its message. */
+export function ReviewPanel({ title, message, children }: ReviewPanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(joinLabels(title, message));
+
+  return (
+    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <AppText role="heading" weight="semibold" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {title}
+      </AppText>
+      <AppText
+        variant="footnote"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    padding: SPACING.lg,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: `0 -2px 12px ${colors.shadow}`,
+  },
+  message: { marginTop: SPACING.xxs, marginBottom: SPACING.md },
+}));
