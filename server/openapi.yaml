@@ -780,6 +780,8 @@ paths:
       operationId: getPayment
       tags: [ Payments ]
       summary: Get a payment or a draft
+      description: The app polls this operation, so it does not extend the session.
+      x-session-activity: false
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '200': { $ref: '#/components/responses/Payment' }
