@@ -21,14 +21,15 @@ function measurePinch({ touches }: TouchEvent): { distance: number; center: Poin
 /** Fits the pages to the width of the screen, and zooms on a pinch or a double tap. */
 export function enableZoom(viewer: PDFViewer): void {
   const { container } = viewer;
-  let fittedScale = 1;
+  let fittedScale = viewer.currentScale;
   let scalePerPinchPixel = 0;
 
   function fitWidth(): void {
+    const zoom = viewer.currentScale / fittedScale;
     const pageWidth: number = viewer.getPageView(0).width;
     fittedScale = (viewer.currentScale * (container.clientWidth - 2 * GUTTER_PX)) / pageWidth;
     const wasAtTop = container.scrollTop <= GUTTER_PX;
-    viewer.currentScale = fittedScale;
+    viewer.currentScale = fittedScale * zoom;
     // pdf.js scrolls to the page's edge, which would hide the margin above it.
     if (wasAtTop) container.scrollTo(0, 0);
   }
