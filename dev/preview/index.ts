@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { BackHandler } from 'react-native';
 
 import { App } from '../../src/App';
 import type { DeviceAdapters } from '../../src/types/device';
@@ -18,5 +19,8 @@ const adapters: DeviceAdapters = {
   screenPrivacy: { enableProtection: () => Promise.resolve() },
   secureStorage: previewSecureStorage,
 };
+
+// A browser has no hardware back button, and react-native-web logs an error when react-native-modal subscribes.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 registerRootComponent(() => createElement(App, { apiUrl, adapters }));
