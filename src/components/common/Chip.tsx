@@ -32,9 +32,10 @@ export function Chip({
       aria-checked={kind === 'toggle' ? isSelected : undefined}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
+      style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="label" weight="medium" color={color}>
+      <View style={[styles.chip, kind === 'menu' && styles.menu, isSelected && styles.selected]}>
+        <AppText variant="label" weight="medium" color={color} style={styles.label}>
           {label}
         </AppText>
         {kind === 'menu' && <Icon name="chevron-down" size={14} color={color} />}
@@ -44,6 +45,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  target: { flexShrink: 1 },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -55,5 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  menu: { paddingRight: SPACING.sm },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -55,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   target: { alignItems: 'center' },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   outlined: {
-    width: 40,
+    width: 36,
     height: 36,
     backgroundColor: colors.surface,
     borderWidth: 1,

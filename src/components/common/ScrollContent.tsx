@@ -18,6 +18,7 @@ export function ScrollContent({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       {...scrollViewProps}

@@ -29,7 +29,7 @@ const DEFAULTS: Record<StateKind, { icon: IconName; tone: Tone; title: string; m
     icon: 'cloud-offline-outline',
     tone: 'warning',
     title: 'This needs a connection',
-    message: 'It will load as soon as you’re back online.',
+    message: 'It will load when you’re back online.',
   },
 };
 
@@ -53,6 +53,7 @@ export function StateView({
 
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

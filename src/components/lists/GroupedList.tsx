@@ -57,6 +57,7 @@ export function GroupedList<Item extends { id: string }>({
     <FlashList
       {...listProps}
       ref={listRef}
+      tabIndex={0}
       data={cells}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}

@@ -7,6 +7,10 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
+const MIN_TEXT_WIDTH = 96;
+// Reserves enough width for a title to fit on about three lines.
+const TITLE_WIDTH_PER_CHARACTER = 3;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -37,12 +41,13 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const minTextWidth = Math.max(MIN_TEXT_WIDTH, title.length * TITLE_WIDTH_PER_CHARACTER);
 
   const content = (
     <>
       {!isLargeText && leading}
       <View style={styles.columns}>
-        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
+        <View style={[styles.texts, { flexBasis: isLargeText ? '100%' : minTextWidth }]}>
           <View style={styles.titleLine}>
             <AppText weight={isTitleBold ? 'semibold' : 'medium'} style={styles.title}>
               {title}
@@ -91,8 +96,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: SPACING.xxs },
-  fullWidth: { flexBasis: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { flexShrink: 1 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xxs },

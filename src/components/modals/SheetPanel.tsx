@@ -59,6 +59,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
           </View>
         </GestureDetector>
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '../../components/common/ChipRow';
 import { IconButton } from '../../components/common/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { SPACING } from '../../constants/layout';
@@ -15,7 +14,7 @@ interface FilterBarProps {
   children: ReactNode;
 }
 
-/** A segment's chips, with its search and one more button always in view beside them. */
+/** A segment's chips, which wrap, with its search and one more button always in view beside them. */
 export function FilterBar({
   searchLabel,
   search,
@@ -34,9 +33,7 @@ export function FilterBar({
         />
       )}
       <View style={styles.row}>
-        <View style={styles.chips}>
-          <ChipRow>{children}</ChipRow>
-        </View>
+        <View style={styles.chips}>{children}</View>
         <View style={styles.buttons}>
           {search === null && (
             <IconButton
@@ -54,7 +51,14 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  chips: { flex: 1 },
-  buttons: { flexDirection: 'row', paddingTop: SPACING.xs, paddingRight: SPACING.lg - SPACING.xxs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+  },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  buttons: { flexDirection: 'row' },
 });
