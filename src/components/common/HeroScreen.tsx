@@ -7,8 +7,10 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { Gradient } from './Gradient';
 import { HeaderInset } from './HeaderInset';
-import { Screen } from './Screen';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+
+// The gradient fills the screen, but reaches its end color at about the bottom of the band.
+const GRADIENT_LOCATIONS = [0, 0.21] as const;
 
 interface HeroScreenProps extends TitleBarProps {
   onRefresh?: () => unknown;
@@ -23,8 +25,8 @@ export function HeroScreen({ onRefresh, children, ...titleBarProps }: HeroScreen
   useScrollToTop(scrollViewRef);
 
   return (
-    <Screen>
-      <Gradient locations={[0, 0.42]} style={styles.gradient} />
+    <Gradient locations={GRADIENT_LOCATIONS} style={styles.screen}>
+      <View style={styles.overscrollBackground} />
       <HeaderInset />
       <ScrollView ref={scrollViewRef} refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <TitleBar {...titleBarProps} />
@@ -33,13 +35,21 @@ export function HeroScreen({ onRefresh, children, ...titleBarProps }: HeroScreen
           {children}
         </View>
       </ScrollView>
-    </Screen>
+    </Gradient>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The gradient is taller than the band, so that pulling down reveals more of it.
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  screen: { flex: 1 },
+  // Overscroll reveals the gradient at the top, and this at the bottom.
+  overscrollBackground: {
+    position: 'absolute',
+    top: '50%',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+  },
   content: { flexGrow: 1 },
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   bodyBackground: {

@@ -5,6 +5,8 @@ import { SPACING } from '../../constants/layout';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { AppText } from './AppText';
 
+const LONG_TITLE_LENGTH = 28;
+
 export interface TitleBarProps {
   title: string;
   /** A small line above the title, such as a greeting. */
@@ -26,6 +28,7 @@ export function TitleBar({ title, overline, actions }: TitleBarProps): ReactElem
           role="heading"
           variant={overline === undefined ? 'title' : 'heading'}
           color="onGradient"
+          style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {title}
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   titles: { flex: 1 },
+  longTitle: { fontSize: 16, lineHeight: 22 },
 });
