@@ -21,7 +21,7 @@ export function PaymentActions({ payment, onPayAgain }: PaymentActionsProps): Re
   function shareConfirmation(): void {
     void shareDownload({
       path: `/payments/${payment.id}/confirmation`,
-      fileName: `Payment confirmation ${payment.executionDate}.pdf`,
+      fileName: `Payment confirmation ${payment.executionDate}`,
       fileType: 'pdf',
     });
   }

@@ -10,6 +10,7 @@ import { SPACING } from '../../../constants/layout';
 import { FONTS, TEXT_VARIANTS } from '../../../constants/typography';
 import type { AvailableCash, CashAccount } from '../../../services/api/api.generated';
 import { getCurrencyDecimalCount, getCurrencySymbol } from '../../../utils/currencies';
+import { listCurrencyOptions } from '../../../utils/listCurrencyOptions';
 import { formatAmountText, parseAmount } from './parseAmount';
 import { describeInsufficientFunds } from './paymentMessages';
 import type { PaymentValues } from './paymentSchema';
@@ -93,7 +94,7 @@ export function AmountField({ account, balance }: AmountFieldProps): ReactElemen
         <SelectChip
           title="Currency"
           label={currency}
-          options={(account?.paymentCurrencies ?? [currency]).map((code) => ({ value: code, label: code }))}
+          options={listCurrencyOptions(account?.paymentCurrencies ?? [currency])}
           value={currency}
           onChange={selectCurrency}
         />
