@@ -55,6 +55,8 @@ export function enableZoom(viewer: PDFViewer): void {
   }
 
   function toggleZoom({ clientX, clientY }: MouseEvent): void {
+    // A double tap also selects the word beneath it.
+    getSelection()?.removeAllRanges();
     const isZoomed = viewer.currentScale > fittedScale;
     setScale(isZoomed ? fittedScale : fittedScale * DOUBLE_TAP_ZOOM, [clientX, clientY]);
   }

@@ -42,7 +42,7 @@
   background: rgb(15 23 42 / 85%);
   color: #fff;
   font:
-    500 13px/18px system-ui,
+    500 13px/18px Arial,
     sans-serif;
   font-variant-numeric: tabular-nums;
   opacity: 0;

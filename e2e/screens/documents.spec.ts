@@ -111,7 +111,7 @@ test('offline', async ({ page }) => {
   await openDocumentsTab(page);
   await expect(page.getByText('All categories')).toBeVisible();
   await goOffline(page);
-  await captureState(page, 'documents-offline', 'Documents open when you’re back online.');
+  await captureState(page, 'documents-offline', 'Reconnect to open a document.');
 });
 
 test('viewer', async ({ page }) => {

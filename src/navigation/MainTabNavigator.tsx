@@ -88,6 +88,6 @@ export function MainTabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   label: { ...TEXT_VARIANTS.caption, fontFamily: FONTS.medium },
-  badge: { fontFamily: FONTS.semibold, fontSize: TEXT_VARIANTS.caption.fontSize },
+  badge: { end: -10, maxWidth: 40, fontFamily: FONTS.semibold, fontSize: TEXT_VARIANTS.caption.fontSize },
   hidden: { display: 'none' },
 });

@@ -9,6 +9,7 @@ import type { DocumentFilter } from '../../../types/documentsNavigation';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { CATEGORY_ORDER, DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listYearOptions } from './documentFilters';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { YearChip } from './YearChip';
 
 const CATEGORY_OPTIONS = [
@@ -25,6 +26,7 @@ interface DocumentFilterBarProps {
 
 export function DocumentFilterBar({ documents, filter, onChange }: DocumentFilterBarProps): ReactElement {
   const yearOptions = useMemo(() => listYearOptions(documents), [documents]);
+  const isNarrowScreen = useIsNarrowScreen();
   const unreadCount = useUnreadDocumentCount();
   const unreadCountText = unreadCount > 0 && String(unreadCount);
 
@@ -32,6 +34,7 @@ export function DocumentFilterBar({ documents, filter, onChange }: DocumentFilte
     <ChipRow>
       <SelectChip
         title="Category"
+        label={isNarrowScreen && filter.category === undefined ? 'All' : undefined}
         options={CATEGORY_OPTIONS}
         value={filter.category ?? null}
         isSelected={filter.category !== undefined}

@@ -25,9 +25,7 @@ export function DocumentListHeader({
 
   return (
     <>
-      {isOffline && (
-        <Notice kind="info" message="Documents open when you’re back online." style={styles.notice} />
-      )}
+      {isOffline && <Notice kind="info" message="Reconnect to open a document." style={styles.notice} />}
       {summary !== null && (
         <View style={styles.summary}>
           <AppText variant="section" weight="semibold">

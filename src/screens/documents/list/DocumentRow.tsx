@@ -9,6 +9,7 @@ import type { ClientDocument } from '../../../services/api/api.generated';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listDocumentDetails } from '../documentDetails';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface DocumentRowProps {
   document: ClientDocument;
@@ -18,13 +19,14 @@ interface DocumentRowProps {
 
 export function DocumentRow({ document, onPress }: DocumentRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { icon, tone } = DOCUMENT_CATEGORIES[document.category];
   const details = listDocumentDetails(document);
   const isUnread = document.readAt === null;
 
   return (
     <ListRow
-      leading={<IconDisc icon={icon} tone={tone} />}
+      leading={!isNarrowScreen && <IconDisc icon={icon} tone={tone} />}
       title={document.title}
       isTitleBold={isUnread}
       subtitle={joinDetails(...details)}

@@ -10,7 +10,7 @@ export function NoDocuments({ onRefresh }: { onRefresh: () => unknown }): ReactE
         kind="empty"
         icon="document-text-outline"
         title="No documents yet"
-        message="Your statements, contract notes and tax documents will appear here."
+        message="Statements, contract notes and tax documents will appear here as we issue them."
       />
     </ScrollContent>
   );
