@@ -101,7 +101,8 @@ CREATE TABLE fx_rates (
   PRIMARY KEY (currency, date) INCLUDE (per_eur)
 );
 
--- Returns the latest rate on or before on_date, or no row. EUR is 1 on every date.
+-- Returns the latest rate on or before on_date, or no row. EUR is 1 on every date. The last week is searched
+-- first, because a scan with no lower bound tests every entry of an index page before it returns one.
 CREATE FUNCTION find_fx_rate(rate_currency text, on_date date)
 RETURNS TABLE (rate_date date, per_eur numeric)
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
@@ -111,10 +112,19 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
   (
     SELECT rate.date, rate.per_eur::numeric
     FROM fx_rates AS rate
+    WHERE rate.currency = rate_currency AND rate.date BETWEEN on_date - 7 AND on_date
+    ORDER BY rate.date DESC
+    LIMIT 1
+  )
+  UNION ALL
+  (
+    SELECT rate.date, rate.per_eur::numeric
+    FROM fx_rates AS rate
     WHERE rate.currency = rate_currency AND rate.date <= on_date
     ORDER BY rate.date DESC
     LIMIT 1
   )
+  LIMIT 1
 $$;
 
 -- Returns both legs of the cross rate and the date of the older one, or no row when a leg has no rate.

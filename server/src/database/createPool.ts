@@ -22,7 +22,8 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = DEFAU
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // JIT compilation takes longer than any client query runs. The date parser depends on the ISO style.
-    options: '-c jit=off -c datestyle=ISO',
+    // The default random_page_cost assumes a spinning disk, and so scans all instruments to find a client's 40.
+    options: '-c jit=off -c datestyle=ISO -c random_page_cost=1.1',
     types: createTypeParsers(),
   });
 

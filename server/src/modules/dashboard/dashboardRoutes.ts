@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import type { ServerContext } from '../../context.js';
 import type { Handler } from '../../http/apiTypes.js';
-import { createReportScope } from '../performance/reportScope.js';
+import { createReportScope } from '../reports/reportScope.js';
 import { getDashboard } from './dashboardService.js';
 
 export function createDashboardRouter({ pool, clock }: ServerContext): Router {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { parseFixedPoint } from '../../money/fixedPoint.js';
 import { listMonthlyReturns, listYearlyReturns } from './calendarReturns.js';
-import { parseFixedPoint } from './fixedPoint.js';
 
 function createDays(valueByDate) {
   return Object.entries(valueByDate).map(([date, value]) => ({

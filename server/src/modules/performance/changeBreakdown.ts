@@ -2,10 +2,10 @@ import Big from 'big.js';
 
 import type { Schemas } from '../../http/apiTypes.js';
 import { getDecimalPlaces } from '../../money/currencies.js';
+import { roundFixedPoint, type FixedPoint } from '../../money/fixedPoint.js';
 import { roundOptionalMoney, sumOptionalAmounts } from '../../money/optionalAmounts.js';
 import { roundMoney } from '../../money/rounding.js';
 import { hasKnownValue, type DailyValue, type KnownDailyValue } from './dailyValues.js';
-import { roundFixedPoint, type FixedPoint } from './fixedPoint.js';
 
 export interface ValueChange {
   opening: KnownDailyValue;

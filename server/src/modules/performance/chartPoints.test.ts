@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { addCalendarDays } from '../../calendar/calendarDates.js';
+import { parseFixedPoint } from '../../money/fixedPoint.js';
 import { selectChartPoints } from './chartPoints.js';
-import { parseFixedPoint } from './fixedPoint.js';
 
 function selectValues(values, maxCount) {
   const days = values.map((value, index) => ({

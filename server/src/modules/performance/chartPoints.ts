@@ -1,7 +1,7 @@
 import type { Schemas } from '../../http/apiTypes.js';
 import { getDecimalPlaces } from '../../money/currencies.js';
+import { roundFixedPoint } from '../../money/fixedPoint.js';
 import { hasKnownValue, type DailyValue, type KnownDailyValue } from './dailyValues.js';
-import { roundFixedPoint } from './fixedPoint.js';
 
 /** Keeps the highest and lowest days, and evenly spaced days from the first to the last. */
 function sampleDays(days: KnownDailyValue[], maxCount: number): KnownDailyValue[] {

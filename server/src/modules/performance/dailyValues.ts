@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
+import type { FixedPoint } from '../../money/fixedPoint.js';
 import { createLatestRowFinder } from './datedRows.js';
-import type { FixedPoint } from './fixedPoint.js';
 
 export interface DailyValue {
   date: CalendarDate;
@@ -73,6 +73,7 @@ function addPortfolioToTotals(totals: DailyValue[], days: DailyValue[]): void {
  * is an inflow in place of that day's flows.
  */
 export function combineDailyValues(portfolioDays: DailyValue[][]): DailyValue[] {
+  if (portfolioDays.length <= 1) return portfolioDays[0] ?? [];
   const dates = new Set<CalendarDate>();
   for (const days of portfolioDays) days.forEach(({ date }) => dates.add(date));
   const totals = [...dates].sort().map((date): DailyValue => ({ date, value: 0n, netFlow: 0n }));

@@ -1,102 +1,87 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
-import { queryRows, type Database } from '../../database/queries.js';
-import type { DailyRate, KnownDailyValue } from './dailyValues.js';
-import { parseFixedPoint } from './fixedPoint.js';
-import type { ReportScope } from './reportScope.js';
+import { defineReportQuery } from '../reports/reportQuery.js';
 
-export interface PortfolioSnapshots {
-  portfolioId: string;
-  baseCurrency: string;
-  /** Null while the portfolio is open. */
-  closedDate: CalendarDate | null;
-  days: KnownDailyValue[];
-}
-
-/** A series travels as comma-separated lists, which pg reads several times faster than a row per day. */
-interface SeriesRow {
+/** A series travels as comma-separated lists, which are much faster to write and read than a row per day. */
+export interface SeriesRow {
   dates: string | null;
   decimals: string | null;
 }
 
-interface SnapshotSeriesRow extends SeriesRow, Omit<PortfolioSnapshots, 'days'> {
-  netFlowByDate: Partial<Record<CalendarDate, string>> | null;
+export interface SnapshotSeriesRow extends SeriesRow {
+  portfolioId: string;
+  baseCurrency: string;
+  /** Null while the portfolio is open. */
+  closedDate: CalendarDate | null;
+  flowDates: string | null;
+  flowDecimals: string | null;
 }
 
-function parseSeries<Row>(series: SeriesRow, createRow: (date: CalendarDate, decimal: string) => Row): Row[] {
-  if (series.dates === null || series.decimals === null) return [];
-  const decimals = series.decimals.split(',');
-  return series.dates.split(',').map((date, index) => createRow(date, decimals[index] as string));
+export interface HistoryRows {
+  snapshotSeries: SnapshotSeriesRow[];
+  rateSeries: (SeriesRow & { currency: string })[];
 }
 
 /**
- * Lists each portfolio's snapshots from `startDate`, or from its first when that is null, up to its closure. The
- * last two on or before `startDate` are included, so a carried value and the day change are always available.
+ * Each portfolio's snapshots from `history_start_date`, or from its first when that is null, up to its closure.
+ * The last two on or before the start are included, so a carried value and the day change are always available.
  */
-export async function listSnapshots(
-  database: Database,
-  { userId, portfolioId, today }: ReportScope,
-  startDate: CalendarDate | null,
-): Promise<PortfolioSnapshots[]> {
-  const rows = await queryRows<SnapshotSeriesRow>(
-    database,
-    `SELECT portfolio.id AS "portfolioId", portfolio.base_currency AS "baseCurrency",
-       CASE WHEN NOT is_open(portfolio.closed_date, $3) THEN portfolio.closed_date END AS "closedDate",
-       series.dates, series.decimals, series.net_flow_by_date AS "netFlowByDate"
-     FROM portfolios AS portfolio
-     LEFT JOIN LATERAL (
-       SELECT date
-       FROM valuation_snapshots
-       WHERE portfolio_id = portfolio.id AND date <= $4 AND date <= least(portfolio.closed_date, $3)
-       ORDER BY date DESC
-       OFFSET 1 LIMIT 1
-     ) AS earliest ON true
-     CROSS JOIN LATERAL (
-       SELECT string_agg(date::text, ',') AS dates, string_agg(value_base::text, ',') AS decimals,
-         json_object_agg(date, net_flows_base::text) FILTER (WHERE net_flows_base <> 0) AS net_flow_by_date
-       FROM (
-         SELECT date, value_base, net_flows_base
-         FROM valuation_snapshots
-         WHERE portfolio_id = portfolio.id
-           AND date BETWEEN coalesce(earliest.date, '-infinity') AND least(portfolio.closed_date, $3)
-         ORDER BY date
-       ) AS snapshot
-     ) AS series
-     WHERE portfolio.user_id = $1 AND ($2::uuid IS NULL OR portfolio.id = $2)`,
-    [userId, portfolioId, today, startDate],
-  );
-  return rows.map(({ dates, decimals, netFlowByDate, ...portfolio }) => ({
-    ...portfolio,
-    days: parseSeries({ dates, decimals }, (date, value) => {
-      const netFlow = netFlowByDate?.[date];
-      return { date, value: parseFixedPoint(value), netFlow: netFlow ? parseFixedPoint(netFlow) : 0n };
-    }),
-  }));
-}
+export const HISTORY_TABLES_SQL = `
+  snapshot_ranges AS (
+    SELECT portfolio.id, portfolio.base_currency, portfolio.is_open,
+      least(portfolio.closed_date, scope.today) AS last_date,
+      coalesce(
+        (
+          SELECT date
+          FROM valuation_snapshots
+          WHERE portfolio_id = portfolio.id AND scope.history_start_date IS NOT NULL
+            AND date <= least(portfolio.closed_date, scope.history_start_date)
+          ORDER BY date DESC
+          OFFSET 1 LIMIT 1
+        ),
+        (SELECT min(date) FROM valuation_snapshots WHERE portfolio_id = portfolio.id)
+      ) AS first_date
+    FROM scoped_portfolios AS portfolio, scope
+  )`;
 
-/** Lists each currency's rates from the one that applies on `startDate`. */
-export async function listDailyRates(
-  database: Database,
-  currencies: string[],
-  startDate: CalendarDate,
-): Promise<Map<string, DailyRate[]>> {
-  const rows = await queryRows<SeriesRow & { currency: string }>(
-    database,
-    `SELECT requested.currency, series.dates, series.decimals
-     FROM unnest($1::text[]) AS requested (currency)
-     CROSS JOIN LATERAL (
-       SELECT string_agg(date::text, ',') AS dates, string_agg(per_eur::text, ',') AS decimals
-       FROM (
-         SELECT rate_date AS date, per_eur FROM find_fx_rate(requested.currency, $2)
-         UNION ALL
-         (SELECT date, per_eur FROM fx_rates WHERE currency = requested.currency AND date > $2 ORDER BY date)
-       ) AS rate
-     ) AS series`,
-    [currencies, startDate],
-  );
-  return new Map(
-    rows.map((row) => [
-      row.currency,
-      parseSeries(row, (date, perEur) => ({ date, perEur: parseFixedPoint(perEur) })),
-    ]),
-  );
-}
+const SNAPSHOT_SERIES_SQL = `
+  SELECT range.id AS "portfolioId", range.base_currency AS "baseCurrency",
+    CASE WHEN NOT range.is_open THEN range.last_date END AS "closedDate", series.*
+  FROM snapshot_ranges AS range
+  CROSS JOIN LATERAL (
+    SELECT string_agg(date::text, ',') AS dates, string_agg(value_base::text, ',') AS decimals,
+      string_agg(date::text, ',') FILTER (WHERE net_flow IS NOT NULL) AS "flowDates",
+      string_agg(net_flow::text, ',') AS "flowDecimals"
+    FROM (
+      SELECT date, value_base, nullif(net_flows_base, 0) AS net_flow
+      FROM valuation_snapshots
+      WHERE portfolio_id = range.id AND date BETWEEN range.first_date AND range.last_date
+      ORDER BY date
+    ) AS snapshot
+  ) AS series`;
+
+/** The rates that convert the snapshots, from the one that applies on the first date. */
+const RATE_SERIES_SQL = `
+  SELECT required.currency, series.*
+  FROM (
+    SELECT currency, min(first_date) AS first_date
+    FROM snapshot_ranges, scope, unnest(ARRAY[base_currency, reporting_currency]) AS currency
+    WHERE base_currency <> reporting_currency
+    GROUP BY currency
+  ) AS required
+  CROSS JOIN LATERAL (
+    SELECT string_agg(date::text, ',') AS dates, string_agg(per_eur::text, ',') AS decimals
+    FROM (
+      SELECT rate_date AS date, per_eur FROM find_fx_rate(required.currency, required.first_date)
+      UNION ALL
+      (
+        SELECT date, per_eur::numeric
+        FROM fx_rates
+        WHERE currency = required.currency AND date > required.first_date AND date <= (SELECT today FROM scope)
+        ORDER BY date
+      )
+    ) AS rate
+  ) AS series`;
+
+export const HISTORY_SQL_BY_NAME = { snapshotSeries: SNAPSHOT_SERIES_SQL, rateSeries: RATE_SERIES_SQL };
+
+export const queryHistory = defineReportQuery<HistoryRows>([HISTORY_TABLES_SQL], HISTORY_SQL_BY_NAME);

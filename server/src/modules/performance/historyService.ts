@@ -2,20 +2,21 @@ import type { Pool } from 'pg';
 
 import { runInReadOnlyTransaction, type Transaction } from '../../database/runInTransaction.js';
 import type { Schemas } from '../../http/apiTypes.js';
+import { createPortfolioNotFoundError, type ReportScope } from '../reports/reportScope.js';
 import { listMonthlyReturns, listYearlyReturns } from './calendarReturns.js';
 import { createChangeBreakdown, findValueChange, type ValueChange } from './changeBreakdown.js';
 import { selectChartPoints } from './chartPoints.js';
 import { combineDailyValues, type DailyValue } from './dailyValues.js';
 import { createLatestRowFinder } from './datedRows.js';
+import { queryHistory } from './historyRepository.js';
 import { sumIncomeAndFees, type BookingRange } from './incomeRepository.js';
-import { loadPortfolioHistories, type PortfolioHistory } from './loadPortfolioHistories.js';
 import {
   getPeriodStartDate,
   selectAvailablePeriod,
   selectCompletePeriod,
   type HistoryPeriod,
 } from './periods.js';
-import { createPortfolioNotFoundError, type ReportScope } from './reportScope.js';
+import { createPortfolioHistories, type PortfolioHistory } from './portfolioHistories.js';
 import { calculateReturnPercent } from './timeWeightedReturn.js';
 
 const MAX_CHART_POINT_COUNT = 400;
@@ -58,7 +59,8 @@ export function getHistory(
   const monthlyStartDate = period === 'MAX' || period === '3Y' ? startDate : getPeriodStartDate('1Y', today);
 
   return runInReadOnlyTransaction(pool, async (transaction) => {
-    const histories = await loadPortfolioHistories(transaction, scope, monthlyStartDate);
+    const rows = await queryHistory(transaction, scope, { historyStartDate: monthlyStartDate });
+    const histories = createPortfolioHistories(rows, reportingCurrency);
     if (portfolioId !== null && !histories[0]?.isOpen) throw createPortfolioNotFoundError(scope);
     const days = combineDailyValues(histories.map((history) => history.days));
     const periodDays = startDate ? selectAvailablePeriod(days, startDate) : days;

@@ -19,22 +19,17 @@ export function sumIncomeAndFees(
     database,
     `WITH bookings AS MATERIALIZED (
        SELECT booking.type = 'fee' AS is_fee, convert_amount(booking.amount, from_per_eur, to_per_eur) AS amount
-       FROM unnest($1::uuid[], $2::date[], $3::date[]) AS range (portfolio_id, opening_date, closing_date)
+       FROM json_to_recordset($1) AS range ("portfolioId" uuid, "openingDate" date, "closingDate" date)
        JOIN transactions AS booking
-         ON booking.portfolio_id = range.portfolio_id
-         AND booking.booking_date > range.opening_date
-         AND booking.booking_date <= range.closing_date
-       LEFT JOIN LATERAL find_cross_rate(booking.currency, $4, booking.booking_date) ON true
+         ON booking.portfolio_id = range."portfolioId"
+         AND booking.booking_date > range."openingDate"
+         AND booking.booking_date <= range."closingDate"
+       LEFT JOIN LATERAL find_cross_rate(booking.currency, $2, booking.booking_date) ON true
        WHERE booking.type IN ('dividend', 'coupon', 'fee') AND NOT booking.is_cancelled
      )
      SELECT
        (SELECT complete_total(sum(amount), every(amount IS NOT NULL)) FROM bookings WHERE NOT is_fee) AS income,
        (SELECT complete_total(sum(amount), every(amount IS NOT NULL)) FROM bookings WHERE is_fee) AS fees`,
-    [
-      ranges.map(({ portfolioId }) => portfolioId),
-      ranges.map(({ openingDate }) => openingDate),
-      ranges.map(({ closingDate }) => closingDate),
-      currency,
-    ],
+    [JSON.stringify(ranges), currency],
   );
 }

@@ -2,8 +2,8 @@ import { Router } from 'express';
 
 import type { ServerContext } from '../../context.js';
 import type { Handler } from '../../http/apiTypes.js';
+import { createReportScope } from '../reports/reportScope.js';
 import { getHistory } from './historyService.js';
-import { createReportScope } from './reportScope.js';
 
 const DEFAULT_PERIOD = '1Y';
 

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
 import type { Schemas } from '../../http/apiTypes.js';
 import { getDecimalPlaces } from '../../money/currencies.js';
+import { roundFixedPoint } from '../../money/fixedPoint.js';
+import type { ReportScope } from '../reports/reportScope.js';
 import type { DailyValue } from './dailyValues.js';
-import { roundFixedPoint } from './fixedPoint.js';
 import { getPreviousMonthEnd, getPreviousYearEnd, selectCompletePeriod } from './periods.js';
-import type { ReportScope } from './reportScope.js';
 import { calculateReturnPercent } from './timeWeightedReturn.js';
 
 function measurePeriod(days: DailyValue[], currency: string): Schemas['PeriodPerformance'] {

@@ -2,8 +2,8 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { parseFixedPoint } from '../../money/fixedPoint.js';
 import { roundDecimal } from '../../money/rounding.js';
-import { parseFixedPoint } from './fixedPoint.js';
 import { calculateReturnPercent } from './timeWeightedReturn.js';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };

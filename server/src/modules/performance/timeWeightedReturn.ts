@@ -1,5 +1,5 @@
+import { FIXED_POINT_ONE, roundFixedPoint } from '../../money/fixedPoint.js';
 import { hasKnownValue, type DailyValue } from './dailyValues.js';
-import { FIXED_POINT_ONE, roundFixedPoint } from './fixedPoint.js';
 
 const RETURN_DECIMAL_PLACES = 2;
 

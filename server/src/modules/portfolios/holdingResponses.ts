@@ -3,8 +3,8 @@ import Big from 'big.js';
 import type { Schemas } from '../../http/apiTypes.js';
 import { roundOptionalMoney } from '../../money/optionalAmounts.js';
 import { roundMoney } from '../../money/rounding.js';
-import type { ReportScope } from '../performance/reportScope.js';
 import { isStale } from '../rates/staleness.js';
+import type { ReportScope } from '../reports/reportScope.js';
 import type { CashHoldingRow, PositionDetailRow, PositionRow } from './holdingRepository.js';
 import { calculateGainPercent, calculateSharePercent } from './percentages.js';
 

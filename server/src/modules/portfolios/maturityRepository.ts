@@ -1,46 +1,45 @@
-import { queryRows, type Database } from '../../database/queries.js';
 import type { Schemas } from '../../http/apiTypes.js';
-import type { ReportScope } from '../performance/reportScope.js';
+import { defineReportQuery } from '../reports/reportQuery.js';
+import { OPEN_PORTFOLIOS_SQL, VALUED_HOLDINGS_TABLES_SQL, type Portfolio } from './portfolioRepository.js';
 
 /** Its amounts are unrounded. */
-export interface MaturityRow extends Omit<Schemas['Maturity'], 'isDueSoon'> {
-  year: number;
-  /** The total of the returned rows of `year`. */
-  yearAmount: string | null;
+export type MaturityRow = Omit<Schemas['Maturity'], 'isDueSoon'>;
+
+interface MaturityRows {
+  portfolios: Portfolio[];
+  maturities: MaturityRow[];
+  ladder: Schemas['MaturityYear'][];
 }
 
-/** Lists the earliest `maxCount` maturities from today, or all of them when it is null. */
-export function listMaturityRows(
-  database: Database,
-  { userId, portfolioId, reportingCurrency, today }: ReportScope,
-  maxCount: number | null,
-): Promise<MaturityRow[]> {
-  return queryRows<MaturityRow>(
-    database,
-    `WITH maturities AS (
-       SELECT portfolio.id AS portfolio_id, portfolio.name AS portfolio_name, instrument_id, position.name,
-         maturity_date, currency, price_date,
-         CASE WHEN price_unit = 'percent' THEN quantity ELSE market_value_local END AS amount_local
-       FROM portfolios AS portfolio
-       JOIN position_details AS position ON position.portfolio_id = portfolio.id
-       WHERE portfolio.user_id = $1 AND ($2::uuid IS NULL OR portfolio.id = $2)
-         AND is_open(portfolio.closed_date, $4) AND maturity_date >= $4
-       ORDER BY maturity_date, position.name, portfolio.name, instrument_id
-       LIMIT $5
-     ),
-     converted_maturities AS (
-       SELECT maturities.*, extract(year FROM maturity_date)::integer AS year,
-         convert_amount(amount_local, from_per_eur, to_per_eur) AS amount
-       FROM maturities
-       LEFT JOIN LATERAL find_cross_rate(currency, $3, price_date) ON true
-     )
-     SELECT portfolio_id AS "portfolioId", portfolio_name AS "portfolioName", instrument_id AS "instrumentId",
-       name, maturity_date AS "maturityDate", maturity_date - $4 AS "daysToMaturity", currency,
-       amount_local AS "amountLocal", amount, year,
-       complete_total(sum(amount) OVER same_year, every(amount IS NOT NULL) OVER same_year) AS "yearAmount"
-     FROM converted_maturities
-     WINDOW same_year AS (PARTITION BY year)
-     ORDER BY maturity_date, name, portfolio_name, instrument_id`,
-    [userId, portfolioId, reportingCurrency, today, maxCount],
-  );
-}
+/** The quantity of an instrument priced in percent is its nominal amount. */
+export const MATURITY_TABLES_SQL = `
+  maturities AS (
+    SELECT portfolio_id, portfolio_name, instrument_id, name, maturity_date, currency, amount_local,
+      convert_amount(amount_local, from_per_eur, to_per_eur) AS amount
+    FROM valued_holdings
+    CROSS JOIN LATERAL (
+      SELECT CASE WHEN price_unit = 'percent' THEN quantity ELSE market_value_local END AS amount_local
+    ) AS repayment
+    WHERE maturity_date >= (SELECT today FROM scope)
+  )`;
+
+export const MATURITIES_SQL = `
+  SELECT portfolio_id AS "portfolioId", portfolio_name AS "portfolioName", instrument_id AS "instrumentId", name,
+    maturity_date AS "maturityDate", maturity_date - (SELECT today FROM scope) AS "daysToMaturity", currency,
+    amount_local::text AS "amountLocal", amount::text
+  FROM maturities
+  ORDER BY maturity_date, name, portfolio_name, instrument_id`;
+
+export const queryMaturities = defineReportQuery<MaturityRows>(
+  [VALUED_HOLDINGS_TABLES_SQL, MATURITY_TABLES_SQL],
+  {
+    portfolios: OPEN_PORTFOLIOS_SQL,
+    maturities: MATURITIES_SQL,
+    ladder: `
+    SELECT extract(year FROM maturity_date)::integer AS year,
+      complete_total(sum(amount), every(amount IS NOT NULL))::text AS amount
+    FROM maturities
+    GROUP BY year
+    ORDER BY year`,
+  },
+);

@@ -1,29 +1,32 @@
-import Big, { type BigConstructor } from 'big.js';
+import {
+  FIXED_POINT_ONE,
+  parseFixedPoint,
+  roundFixedPoint,
+  type FixedPoint,
+} from '../../money/fixedPoint.js';
 
-/** Returns a Big whose quotients are rounded half up, once, to `decimalPlaces`. */
-function createRoundingBig(decimalPlaces: number): BigConstructor {
-  const RoundingBig = Big();
-  RoundingBig.DP = decimalPlaces;
-  RoundingBig.RM = Big.roundHalfUp;
-  return RoundingBig;
+const SHARE_DECIMAL_PLACES = 1;
+const GAIN_DECIMAL_PLACES = 2;
+const ONE_HUNDRED = 100n * FIXED_POINT_ONE;
+
+function calculatePercent(part: string, whole: FixedPoint, decimalPlaces: number): string | null {
+  return whole > 0n ? roundFixedPoint((parseFixedPoint(part) * ONE_HUNDRED) / whole, decimalPlaces) : null;
 }
 
-const ShareBig = createRoundingBig(1);
-const GainBig = createRoundingBig(2);
-
-/** Returns the percentage to one decimal place. A total that is unknown, zero or negative has no shares. */
+/** A total that is unknown, zero or negative has no shares. */
 export function calculateSharePercent(value: string | null, total: string | null): string | null {
-  if (value === null || total === null || new Big(total).lte(0)) return null;
-  return new ShareBig(value).times(100).div(total).toFixed(ShareBig.DP);
+  if (value === null || total === null) return null;
+  return calculatePercent(value, parseFixedPoint(total), SHARE_DECIMAL_PLACES);
 }
 
 /** Returns 100.0 less the sum of `percents`. */
 export function calculateRemainingPercent(percents: string[]): string {
-  return percents.reduce((remainder, percent) => remainder.minus(percent), new Big(100)).toFixed(ShareBig.DP);
+  const remainder = percents.reduce((rest, percent) => rest - parseFixedPoint(percent), ONE_HUNDRED);
+  return roundFixedPoint(remainder, SHARE_DECIMAL_PLACES);
 }
 
 /** The cost of a short position is negative, so its magnitude keeps the percentage's sign that of the gain. */
 export function calculateGainPercent(gain: string, cost: string): string | null {
-  const costMagnitude = new Big(cost).abs();
-  return costMagnitude.eq(0) ? null : new GainBig(gain).times(100).div(costMagnitude).toFixed(GainBig.DP);
+  const signedCost = parseFixedPoint(cost);
+  return calculatePercent(gain, signedCost < 0n ? -signedCost : signedCost, GAIN_DECIMAL_PLACES);
 }

@@ -2,19 +2,16 @@ import type { Writable } from 'node:stream';
 
 import type { Pool } from 'pg';
 
-import { runInReadOnlyTransaction, type Transaction } from '../../database/runInTransaction.js';
+import type { Database } from '../../database/queries.js';
+import { runInReadOnlyTransaction } from '../../database/runInTransaction.js';
 import { createValidationError } from '../../http/ApiError.js';
 import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
 import { isCalendarDate, isUuid } from '../../http/formats.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { roundMoney } from '../../money/rounding.js';
-import type { ReportScope } from '../performance/reportScope.js';
-import { getOpenPortfolio } from './portfolioRepository.js';
+import { createPortfolioNotFoundError, type ReportScope } from '../reports/reportScope.js';
 import { formatCsvHeader, formatCsvRows } from './transactionCsv.js';
-import { listTransactionRows, type TransactionFilters } from './transactionRepository.js';
-
-type TransactionQuery = QueryParameters<'listTransactions'>;
-type TransactionPage = Schemas['TransactionPage'];
+import { hasOpenPortfolio, listTransactionRows, type TransactionFilters } from './transactionRepository.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const EXPORT_PAGE_SIZE = 1000;
@@ -27,27 +24,18 @@ function assertDateRangeOrdered({ from, to }: TransactionFilters): void {
   }
 }
 
-async function loadPage(
-  transaction: Transaction,
-  portfolioId: string,
-  { cursor, limit = DEFAULT_PAGE_SIZE, ...filters }: TransactionQuery,
-): Promise<TransactionPage> {
+export async function listTransactions(
+  database: Database,
+  scope: ReportScope,
+  { cursor, limit = DEFAULT_PAGE_SIZE, ...filters }: QueryParameters<'listTransactions'>,
+): Promise<Schemas['TransactionPage']> {
+  assertDateRangeOrdered(filters);
   const keys = decodeCursor(cursor, [isCalendarDate, isUuid]);
-  const rows = await listTransactionRows(transaction, portfolioId, filters, keys, limit + 1);
+  const rows = await listTransactionRows(database, scope, filters, keys, limit + 1);
+  if (rows.length === 0 && !(await hasOpenPortfolio(database, scope)))
+    throw createPortfolioNotFoundError(scope);
   const items = rows.map((row) => ({ ...row, amount: roundMoney(row.amount, row.currency) }));
   return createPage(items, limit, ({ tradeDate, id }) => [tradeDate, id]);
-}
-
-export function listTransactions(
-  pool: Pool,
-  scope: ReportScope,
-  query: TransactionQuery,
-): Promise<TransactionPage> {
-  assertDateRangeOrdered(query);
-  return runInReadOnlyTransaction(pool, async (transaction) => {
-    const portfolio = await getOpenPortfolio(transaction, scope);
-    return loadPage(transaction, portfolio.id, query);
-  });
 }
 
 /**
@@ -60,15 +48,13 @@ export function writeTransactionsCsv(
   filters: TransactionFilters,
   output: Writable,
 ): Promise<void> {
-  assertDateRangeOrdered(filters);
   return runInReadOnlyTransaction(pool, async (transaction) => {
-    const portfolio = await getOpenPortfolio(transaction, scope);
-    output.write(formatCsvHeader());
-    let cursor: string | undefined;
-    do {
-      const page = await loadPage(transaction, portfolio.id, { ...filters, cursor, limit: EXPORT_PAGE_SIZE });
+    const query = { ...filters, limit: EXPORT_PAGE_SIZE };
+    let page = await listTransactions(transaction, scope, query);
+    output.write(formatCsvHeader() + formatCsvRows(page.items));
+    while (page.nextCursor && !output.destroyed) {
+      page = await listTransactions(transaction, scope, { ...query, cursor: page.nextCursor });
       output.write(formatCsvRows(page.items));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor && !output.destroyed);
+    }
   });
 }

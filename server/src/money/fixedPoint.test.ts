@@ -2,8 +2,8 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { roundDecimal } from '../../money/rounding.js';
 import { parseFixedPoint, roundFixedPoint } from './fixedPoint.js';
+import { roundDecimal } from './rounding.js';
 
 describe('parseFixedPoint', () => {
   it.each([
