@@ -14,6 +14,16 @@ describe('loaded rows', () => {
     expect(await readColumn('positions', 'quantity')).toEqual(['100', '150']);
   });
 
+  it('loads the positions of stored and new instruments from a file of several batches', async () => {
+    const rows = Array.from({ length: 500 }, (_value, index) => ({ instrument_id: `I${index}` }));
+    await createImportedClient({ instruments: rows.slice(10) });
+    const positions = rows.map((row) => ({ ...row, padding: 'x'.repeat(9_000) }));
+
+    const { files } = await importFiles({ instruments: rows, positions });
+
+    expect(files[1]).toMatchObject({ file: 'positions', addedCount: 500, changedCount: 0 });
+  });
+
   it('totals two equal fees with different IDs', async () => {
     const fees = ['F1', 'F2'].map((id) => ({ transaction_id: id, type: 'fee', amount: '-50' }));
 

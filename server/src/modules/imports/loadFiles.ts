@@ -11,10 +11,10 @@ import type { ChangeCounts, ImportDetails, ImportFileName, ImportRequest } from 
 import { listLargestMoves } from './listLargestMoves.js';
 import { RowErrorList } from './RowErrorList.js';
 import { stageFiles } from './stageFiles.js';
-import { capturePreviousPortfolios, resolveStagedRows } from './workTables.js';
+import { capturePreviousState, resolveStagedRows } from './workTables.js';
+import { PositionWriter } from './writing/PositionWriter.js';
 import { reconvertFlows } from './writing/snapshotFlows.js';
 import { lockReassignedAccounts, writeCashAccounts } from './writing/writeCashAccounts.js';
-import { writePositions } from './writing/writePositions.js';
 import { writeRates } from './writing/writeRates.js';
 import { writeInstruments, writePortfolios } from './writing/writeReferenceData.js';
 import { writeSnapshots } from './writing/writeSnapshots.js';
@@ -30,10 +30,11 @@ interface Changes {
 /** Returns undefined, part-way through its writes, once `errors` has an entry. */
 async function writeStagedRows(
   transaction: Transaction,
+  positionWriter: PositionWriter,
   errors: RowErrorList,
   overridableErrors: RowErrorList,
 ): Promise<Changes | undefined> {
-  await capturePreviousPortfolios(transaction);
+  await capturePreviousState(transaction);
   const rates = await writeRates(transaction);
   if (rates.firstChangedDate) await reconvertFlows(transaction, rates.firstChangedDate);
   const portfolios = await writePortfolios(transaction);
@@ -45,7 +46,7 @@ async function writeStagedRows(
   await runRowChecks(transaction, OVERRIDABLE_GUARDS, overridableErrors);
   if (errors.totalCount > 0) return undefined;
 
-  const positions = await writePositions(transaction);
+  const positions = await positionWriter.completeReplacement();
   const snapshots = await writeSnapshots(transaction, rates.firstChangedDate);
   const largestMoves = await listLargestMoves(transaction);
 
@@ -66,14 +67,17 @@ export async function loadFiles(
 ): Promise<{ isRejected: boolean; details: ImportDetails }> {
   const errors = new RowErrorList();
   const overridableErrors = isForced ? new RowErrorList() : errors;
+  const positionWriter = new PositionWriter(transaction);
 
-  const stagedFiles = await stageFiles(transaction, filePaths, errors);
+  const stagedFiles = await stageFiles(transaction, filePaths, errors, async (file, firstLine) => {
+    if (file === 'positions' && errors.totalCount === 0) await positionWriter.writeBatch(firstLine);
+  });
   // Without an unreadable file's rows, every reference to them would be reported as well.
   if (stagedFiles.every(({ isReadable }) => isReadable)) {
     for (const { file } of stagedFiles) await resolveDuplicates(transaction, file, errors);
     await runRowChecks(transaction, [...ID_CHECKS, ...VALUE_CHECKS, ...CURRENCY_CHANGE_CHECKS], errors);
   }
-  const changes = errors.totalCount === 0 ? await writeStagedRows(transaction, errors, overridableErrors) : undefined;
+  const changes = errors.totalCount === 0 ? await writeStagedRows(transaction, positionWriter, errors, overridableErrors) : undefined;
 
   const reportedErrors = changes ? overridableErrors : errors;
   const details = {

@@ -1,6 +1,23 @@
 import type { Transaction } from '../../database/runInTransaction.js';
 import { createTemporaryTable } from './temporaryTables.js';
 
+const PREVIOUS_STATE_SQL_BY_TABLE_NAME = {
+  // Each portfolio with its latest business date and snapshot.
+  previous_portfolios: `
+    WITH cash AS (SELECT portfolio_id, max(business_date) AS business_date FROM cash_accounts GROUP BY portfolio_id)
+    SELECT
+      portfolio.id, portfolio.user_id, portfolio.base_currency,
+      greatest(portfolio.positions_business_date, cash.business_date) AS business_date,
+      latest.date AS snapshot_date, latest.value_base
+    FROM portfolios AS portfolio
+    LEFT JOIN cash ON cash.portfolio_id = portfolio.id
+    LEFT JOIN LATERAL (
+      SELECT date, value_base FROM valuation_snapshots WHERE portfolio_id = portfolio.id ORDER BY date DESC LIMIT 1
+    ) AS latest ON true`,
+  new_portfolios: 'SELECT portfolio_id FROM staged_portfolios EXCEPT SELECT external_id FROM portfolios',
+  new_instruments: 'SELECT instrument_id FROM staged_instruments EXCEPT SELECT external_id FROM instruments',
+};
+
 /** The staged rows with this database's IDs and column names. A view is dropped with its staging table. */
 const RESOLVED_VIEWS_SQL = `
   CREATE TEMPORARY VIEW resolved_positions AS
@@ -71,28 +88,19 @@ const COMPARISON_SQL_BY_TABLE_NAME = {
     WHERE portfolio.id <> previous.id AND portfolio.user_id <> previous.user_id`,
 };
 
-/** Keeps each portfolio as it was before the import, with its latest business date and snapshot. */
-export async function capturePreviousPortfolios(transaction: Transaction): Promise<void> {
-  await createTemporaryTable(
-    transaction,
-    'previous_portfolios',
-    `WITH cash AS (SELECT portfolio_id, max(business_date) AS business_date FROM cash_accounts GROUP BY portfolio_id)
-     SELECT
-       portfolio.id, portfolio.user_id, portfolio.base_currency,
-       greatest(portfolio.positions_business_date, cash.business_date) AS business_date,
-       latest.date AS snapshot_date, latest.value_base
-     FROM portfolios AS portfolio
-     LEFT JOIN cash ON cash.portfolio_id = portfolio.id
-     LEFT JOIN LATERAL (
-       SELECT date, value_base FROM valuation_snapshots WHERE portfolio_id = portfolio.id ORDER BY date DESC LIMIT 1
-     ) AS latest ON true`,
-  );
+async function createTemporaryTables(transaction: Transaction, sqlByTableName: Record<string, string>): Promise<void> {
+  for (const [tableName, sql] of Object.entries(sqlByTableName)) {
+    await createTemporaryTable(transaction, tableName, sql);
+  }
+}
+
+/** Keeps what later steps need to know about the portfolios and instruments before they are written. */
+export async function capturePreviousState(transaction: Transaction): Promise<void> {
+  await createTemporaryTables(transaction, PREVIOUS_STATE_SQL_BY_TABLE_NAME);
 }
 
 /** Relates the staged rows to the stored ones. Portfolios and instruments must have been written. */
 export async function resolveStagedRows(transaction: Transaction): Promise<void> {
   await transaction.query(RESOLVED_VIEWS_SQL);
-  for (const [tableName, sql] of Object.entries(COMPARISON_SQL_BY_TABLE_NAME)) {
-    await createTemporaryTable(transaction, tableName, sql);
-  }
+  await createTemporaryTables(transaction, COMPARISON_SQL_BY_TABLE_NAME);
 }

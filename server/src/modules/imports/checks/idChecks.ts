@@ -22,18 +22,17 @@ function createReferenceCheck(file: ImportFileName, column: keyof typeof REFEREN
   const { knownIdsSql, remedy } = REFERENCES[column];
   const sql = `
     WITH known (id) AS NOT MATERIALIZED (${knownIdsSql}),
-    unknown AS MATERIALIZED (
-      SELECT line, ${column} AS id
-      FROM staged_${file}
-      WHERE ${column} IS NOT NULL AND NOT EXISTS (SELECT FROM known WHERE known.id = ${column})
-    ),
+    unknown (id) AS (SELECT DISTINCT ${column} FROM staged_${file} EXCEPT SELECT id FROM known),
     padded AS (SELECT ltrim(id, '0') AS unpadded_id, min(id) AS id FROM known WHERE id LIKE '0%' GROUP BY 1)
-    SELECT unknown.line, unknown.id, CASE
+    SELECT staged.line, unknown.id, CASE
       WHEN padded.id IS NULL THEN '${column} is unknown; ${remedy}'
       ELSE format('${column} ${LOST_ZEROS_MESSAGE}', padded.id)
     END
     FROM unknown
-    LEFT JOIN padded ON padded.unpadded_id = unknown.id`;
+    JOIN staged_${file} AS staged ON staged.${column} = unknown.id
+    LEFT JOIN padded ON padded.unpadded_id = unknown.id
+    -- Skips the second pass over the file when every ID is known.
+    WHERE EXISTS (SELECT FROM unknown)`;
   return { file, column, sql };
 }
 

@@ -14,7 +14,7 @@ interface Merge {
 }
 
 /** Until autovacuum caught up, queries on a table that has just grown would be planned for its old size. */
-async function analyseGrownTable(transaction: Transaction, tableName: string, addedCount: number): Promise<void> {
+export async function analyseGrownTable(transaction: Transaction, tableName: string, addedCount: number): Promise<void> {
   if (addedCount < MIN_ANALYSED_ROW_COUNT) return;
   const grownTable = await transaction.query('SELECT FROM pg_class WHERE oid = $1::regclass AND reltuples < $2', [
     tableName,
