@@ -20,10 +20,13 @@ const SUSPENSION = { suspendedAt: new Date('2027-01-07T10:00:00Z') };
 
 describe('a correct password', () => {
   it('opens a 30-minute session that awaits the PIN', async () => {
-    const response = await postSignIn(await createClient());
+    const client = await createClient();
+
+    const response = await postSignIn(client);
 
     expect(response.body).toEqual({
       token: expect.stringMatching(/^[0-9a-f]{64}$/),
+      userId: client.id,
       sessionState: 'pin_required',
       expiresInSeconds: 1800,
       idleTimeoutSeconds: 300,

@@ -36,7 +36,7 @@ export async function openSession(attempt: Attempt, state: SessionState): Promis
   });
   await updateLastSignIn(transaction, user.id, now);
   await recordClientEvent(attempt, 'client.signed_in');
-  return { token, ...getSessionStatus({ state, expiresAt }, now) };
+  return { token, userId: user.id, ...getSessionStatus({ state, expiresAt }, now) };
 }
 
 /** Moves the session to `state` and restarts its idle timeout. */
