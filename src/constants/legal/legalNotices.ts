@@ -39,7 +39,7 @@ const TERMS: LegalNotice = {
 
 const PRIVACY: LegalNotice = {
   title: 'Privacy',
-  summary: 'What this app holds about you, and why',
+  summary: 'What we hold about you, and why',
   sections: [
     {
       heading: 'What we hold',

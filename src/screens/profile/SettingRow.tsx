@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import type { IconName } from '../../components/common/Icon';
@@ -32,7 +33,11 @@ export function SettingRow({
 
   return (
     <ListRow
-      leading={<IconDisc icon={icon} size={ICON_DISC_SIZE} />}
+      leading={
+        <View style={styles.disc}>
+          <IconDisc icon={icon} size={ICON_DISC_SIZE} />
+        </View>
+      }
       title={title}
       subtitle={subtitle}
       trailing={value !== undefined && <AppText color="textMuted">{value}</AppText>}
@@ -43,3 +48,8 @@ export function SettingRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Shortens the row, so that Sign out is visible without scrolling on a standard phone.
+  disc: { marginVertical: -SPACING.xxs },
+});
