@@ -73,6 +73,7 @@ paths:
               schema: { $ref: '#/components/schemas/NewSession' }
               example:
                 token: 9c1f5e0a7b3d48c2a6e4f8019d2b7c35e1a0f6d4b8c3927e5a1d0c4f7b6e2a38
+                userId: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
                 sessionState: pin_required
                 expiresInSeconds: 1800
                 idleTimeoutSeconds: 300
@@ -1529,9 +1530,12 @@ components:
     NewSession:
       type: object
       additionalProperties: false
-      required: [ token, sessionState, expiresInSeconds, idleTimeoutSeconds ]
+      required: [ token, userId, sessionState, expiresInSeconds, idleTimeoutSeconds ]
       properties:
         token: { type: string, description: The bearer token of every later request. }
+        userId:
+          $ref: '#/components/schemas/Uuid'
+          description: Identifies the client permanently, whereas staff can change `externalId`.
         sessionState: { $ref: '#/components/schemas/SessionState' }
         expiresInSeconds: { type: integer, description: 'The time until the session ends, whatever the activity.' }
         idleTimeoutSeconds: { type: integer, description: The time without activity that locks the session. }

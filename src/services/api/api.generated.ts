@@ -340,11 +340,14 @@ export type ErrorResponse = {
   /** With `import_rejected`, the total number of errors. */
   rowErrorCount?: number;
 };
+export type Uuid = string;
 export type SessionState =
   'pin_setup_required' | 'pin_required' | 'password_change_required' | 'pin_change_required' | 'active';
 export type NewSession = {
   /** The bearer token of every later request. */
   token: string;
+  /** Identifies the client permanently, whereas staff can change `externalId`. */
+  userId: Uuid;
   sessionState: SessionState;
   /** The time until the session ends, whatever the activity. */
   expiresInSeconds: number;
@@ -460,7 +463,6 @@ export type CurrencyHolding = {
   value: NullableDecimal;
   percent: NullableDecimal;
 };
-export type Uuid = string;
 export type Mandate = 'advisory' | 'discretionary' | 'execution';
 export type PortfolioSummary = {
   id: Uuid;
