@@ -6,7 +6,7 @@ import { captureScreen } from '../support/captureScreen';
 import { createClient } from '../support/clients';
 import { getRelativeDate } from '../support/dates';
 import { importPortfolio } from '../support/importPortfolio';
-import { failRequests, goOffline, suspendRequests, transformResponses } from '../support/network';
+import { failRequests, goOffline, goOnline, suspendRequests, transformResponses } from '../support/network';
 import { test } from '../support/test';
 
 const LONG_NAME = 'The Featherstonehaugh-Cholmondeley Family Settlement of 1987';
@@ -70,12 +70,17 @@ test.describe('Dashboard', () => {
     await captureScreen(page, 'dashboard-error');
   });
 
-  test('offline', async ({ page }) => {
+  test('offline, then after a failed refresh', async ({ page }) => {
     await signIn(page, TEST_LOGINS.established);
     await expect(page.getByTestId('total-wealth')).toBeVisible();
     await goOffline(page);
     await expect(page.getByRole('button', { name: 'New payment' })).toBeDisabled();
     await captureScreen(page, 'dashboard-offline');
+
+    await failRequests(page, '/dashboard');
+    await goOnline(page);
+    await expect(page.getByText('We couldn’t refresh this.')).toBeVisible();
+    await captureScreen(page, 'dashboard-refresh-failed');
   });
 
   test('without portfolios', async ({ page }) => {

@@ -32,7 +32,7 @@ describe('the donut', () => {
     expect(screen.getByRole('img')).toHaveTextContent('Cash£10k');
   });
 
-  // The donut is 140 points wide. Clockwise from the top, its slices end at 216°, 324° and 360°.
+  // The donut is 132 points wide. Clockwise from the top, its slices end at 216°, 324° and 360°.
   it.each([
     ['Equity', 70, 130],
     ['Fixed income', 10, 70],
@@ -48,7 +48,7 @@ describe('the donut', () => {
   it('keeps its selection on a tap in the center', () => {
     renderChart();
 
-    tapDonut(65, 70);
+    tapDonut(60, 66);
 
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Equity/);
   });

@@ -54,7 +54,8 @@ export function ChartTouchArea({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no trait, so VoiceOver would not offer to adjust the value.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={positions.length - 1}

@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.md,
+    columnGap: SPACING.lg + SPACING.xs,
+    rowGap: SPACING.lg,
   },
   // The negative margin cancels the rows' padding, which aligns their text with the card's other content.
   legend: { flexGrow: 1, flexShrink: 1, marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },

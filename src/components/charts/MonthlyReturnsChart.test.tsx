@@ -7,7 +7,7 @@ import { MonthlyReturnsChart } from './MonthlyReturnsChart';
 
 function renderChart(percents) {
   renderWithProviders(<MonthlyReturnsChart monthlyReturns={createMonthlyReturns(percents)} />);
-  layOutChart(screen.getByRole('slider'));
+  layOutChart(screen.getByRole('adjustable'));
 }
 
 it('reads out the latest month', () => {
@@ -35,7 +35,7 @@ it('reads out n/a for a month without a return', () => {
 it('speaks the highest and the lowest month', () => {
   renderChart([null, '10.10', '0.40', '2.31']);
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Monthly performance. Highest Nov 2026, +10.10%. Lowest Dec 2026, +0.40%',
   );
 });
@@ -48,5 +48,5 @@ it.each([
 ])('labels the axis of %i months', (monthCount, expectedText) => {
   renderChart(Array(monthCount).fill('1.00'));
 
-  expect(screen.getByRole('slider')).toHaveTextContent(expectedText);
+  expect(screen.getByRole('adjustable')).toHaveTextContent(expectedText);
 });

@@ -6,7 +6,7 @@ import { ReturnBarChart } from './ReturnBarChart';
 import { useSelectedIndex } from './useSelectedIndex';
 
 const MAX_MONTH_COUNT_WITH_NAMES = 7;
-const MAX_MONTH_COUNT_WITH_INITIALS = 16;
+const MAX_MONTH_COUNT_WITH_INITIALS = 13;
 
 /** Labels a few months by name, about a year of them by initial, and more by the year of each January. */
 function getAxisText(month: string, monthCount: number): string | null {

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { AppText } from '../common/AppText';
@@ -11,6 +11,9 @@ import type { PeriodReturn } from './chartTypes';
 import { HorizontalAxis } from './HorizontalAxis';
 import { ReturnBars } from './ReturnBars';
 import { useChartWidth } from './useChartWidth';
+
+/** Fits the title beside the widest readout. A header that wrapped by itself would move the plot mid-drag. */
+const MIN_ONE_LINE_HEADER_WIDTH = 290;
 
 interface ReturnBarChartProps {
   title: string;
@@ -28,6 +31,7 @@ export function ReturnBarChart({
   onSelect,
 }: ReturnBarChartProps): ReactElement | null {
   const [width, handleLayout] = useChartWidth();
+  const { fontScale } = useWindowDimensions();
   const layout = useMemo(() => getBarLayout(returns, width), [returns, width]);
 
   const selectedReturn = returns[selectedIndex];
@@ -35,7 +39,7 @@ export function ReturnBarChart({
 
   return (
     <View onLayout={handleLayout} style={styles.chart}>
-      <View style={styles.header}>
+      <View style={width >= MIN_ONE_LINE_HEADER_WIDTH * fontScale && styles.oneLineHeader}>
         <AppText role="heading" weight="semibold">
           {title}
         </AppText>
@@ -53,7 +57,7 @@ export function ReturnBarChart({
       >
         {/* A range with another start remounts the bars, which replays their animation. */}
         <ReturnBars key={returns[0]?.label} layout={layout} selectedIndex={selectedIndex} />
-        <HorizontalAxis labels={layout.axisLabels} width={width} gap={SPACING.xs} />
+        <HorizontalAxis labels={layout.axisLabels} width={width} gap={SPACING.sm} />
       </ChartTouchArea>
     </View>
   );
@@ -61,11 +65,5 @@ export function ReturnBarChart({
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  oneLineHeader: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });

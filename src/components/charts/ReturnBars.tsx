@@ -19,7 +19,11 @@ interface ReturnBarsProps {
   selectedIndex: number;
 }
 
-/** Bars that grow from their baseline when they mount. */
+function getCornerRadius(barWidth: number): number {
+  return Math.min(barWidth / 4, MAX_CORNER_RADIUS);
+}
+
+/** Bars that grow from their baseline when they mount. A column marks the selected one, however short it is. */
 export function ReturnBars({ layout, selectedIndex }: ReturnBarsProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -30,16 +34,27 @@ export function ReturnBars({ layout, selectedIndex }: ReturnBarsProps): ReactEle
     scaleY.set(withTiming(1, { duration: DURATION_MS.long }));
   }, [scaleY]);
 
+  const selectedBar = layout.bars[selectedIndex];
+
   return (
     <Animated.View style={[{ transformOrigin: `0px ${Math.round(layout.baselineY)}px` }, scaleStyle]}>
       <Svg width="100%" height={BAR_PLOT_HEIGHT}>
+        {selectedBar && (
+          <Rect
+            x={selectedBar.x}
+            width={selectedBar.width}
+            height="100%"
+            rx={getCornerRadius(selectedBar.width)}
+            fill={colors.surfaceMuted}
+          />
+        )}
         <Line x2="100%" y1={layout.baselineY} y2={layout.baselineY} stroke={colors.border} />
         {layout.bars.map(({ isNegative, ...frame }, index) => (
           <Rect
             key={index}
             testID="return-bar"
             {...frame}
-            rx={Math.min(frame.width / 4, MAX_CORNER_RADIUS)}
+            rx={getCornerRadius(frame.width)}
             fill={isNegative ? colors.negative : colors.positive}
             fillOpacity={index === selectedIndex ? 1 : UNSELECTED_OPACITY}
           />

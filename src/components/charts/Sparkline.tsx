@@ -1,9 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { SPACING } from '../../constants/layout';
 import { useSpokenMoneyFormatter } from '../../hooks/useSpokenMoneyFormatter';
 import type { ValuePoint } from '../../services/api/api.generated';
+import { AppText } from '../common/AppText';
 import { describePoints } from './chartSummaries';
 import { createDateScale, createValueScale, getCoordinates } from './lineGeometry';
 import { useChartWidth } from './useChartWidth';
@@ -36,6 +38,16 @@ export function Sparkline({ points, currency }: SparklineProps): ReactElement {
       <Svg width="100%" height={SPARKLINE_HEIGHT}>
         <ValueLine coordinates={coordinates} plotHeight={SPARKLINE_HEIGHT} />
       </Svg>
+      {points.length === 1 && (
+        <AppText variant="caption" color="textMuted" align="center" style={styles.caption}>
+          Your history starts here
+        </AppText>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Moves the caption up to just under the dot, which is at half height.
+  caption: { marginTop: SPACING.md - SPARKLINE_HEIGHT / 2, marginBottom: SPACING.sm },
+});

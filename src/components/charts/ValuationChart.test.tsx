@@ -28,7 +28,7 @@ function createChart(points) {
 
 function renderChart(options = {}) {
   renderWithProviders(createChart(POINTS), options);
-  layOutChart(screen.getByRole('slider'));
+  layOutChart(screen.getByRole('adjustable'));
 }
 
 describe('before a touch', () => {
@@ -127,23 +127,25 @@ describe('with a screen reader', () => {
   it('speaks a summary', () => {
     renderChart();
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(/From £100,000.00 on 1 Jan 2027 to £120,000.00/);
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
+      /From £100,000.00 on 1 Jan 2027 to £120,000.00/,
+    );
   });
 
   it('steps to the previous point', () => {
     renderChart();
 
-    adjustChart(screen.getByRole('slider'), 'decrement');
+    adjustChart(screen.getByRole('adjustable'), 'decrement');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '£98,000.00 on 3 Jan 2027' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '£98,000.00 on 3 Jan 2027' });
   });
 
   it('does not step past the last point', () => {
     renderChart();
 
-    adjustChart(screen.getByRole('slider'), 'increment');
+    adjustChart(screen.getByRole('adjustable'), 'increment');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '£120,000.00 on 4 Jan 2027' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '£120,000.00 on 4 Jan 2027' });
   });
 });
 
@@ -157,12 +159,12 @@ describe('while amounts are hidden', () => {
   it('speaks no amount in the summary', () => {
     renderChart({ areAmountsHidden: true });
 
-    expect(screen.getByRole('slider')).not.toHaveAccessibleName(/£/);
+    expect(screen.getByRole('adjustable')).not.toHaveAccessibleName(/£/);
   });
 
   it('speaks no amount for the selected point', () => {
     renderChart({ areAmountsHidden: true });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'amount hidden on 4 Jan 2027' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'amount hidden on 4 Jan 2027' });
   });
 });

@@ -49,7 +49,7 @@ export function ValueLine({ coordinates, plotHeight }: ValueLineProps): ReactEle
         animatedProps={lineProps}
         fill="none"
         stroke={colors.chartLine}
-        strokeWidth={2}
+        strokeWidth={1.75}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

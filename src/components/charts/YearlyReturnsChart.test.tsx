@@ -22,22 +22,22 @@ function renderChart() {
 it('draws a bar for each year', () => {
   renderChart();
 
-  const yearlyChart = screen.getByRole('slider', { name: /^Yearly/ });
+  const yearlyChart = screen.getByRole('adjustable', { name: /^Yearly/ });
   expect(within(yearlyChart).getAllByTestId('return-bar')).toHaveLength(YEAR_COUNT);
 });
 
 it('draws the latest 12 months at first', () => {
   renderChart();
 
-  expect(screen.getByRole('slider', { name: /^Monthly/ })).toHaveTextContent('FMAMJJASONDJ');
+  expect(screen.getByRole('adjustable', { name: /^Monthly/ })).toHaveTextContent('FMAMJJASONDJ');
 });
 
 it('draws the months of the selected year', () => {
   renderChart();
 
-  adjustChart(screen.getByRole('slider', { name: /^Yearly/ }), 'decrement');
+  adjustChart(screen.getByRole('adjustable', { name: /^Yearly/ }), 'decrement');
 
-  expect(screen.getByRole('slider', { name: /^Monthly/ })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: /^Monthly/ })).toHaveAccessibilityValue({
     max: 11,
     text: 'Dec 2026, +0.50%',
   });

@@ -4,9 +4,9 @@ import { SIZES } from '../../constants/layout';
 import type { Share } from './chartTypes';
 import type { Coordinate } from './lineGeometry';
 
-export const DONUT_SIZE = 140;
+export const DONUT_SIZE = 132;
 
-const INNER_RADIUS = 49;
+const INNER_RADIUS = 46;
 const SELECTED_OUTER_RADIUS = DONUT_SIZE / 2;
 const OUTER_RADIUS = SELECTED_OUTER_RADIUS - 4;
 const SLICE_GAP_RADIANS = 0.03;

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { MoneyRow } from '../../components/lists/MoneyRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import type { ChangeBreakdown } from '../../services/api/api.generated';
+import type { ValuationHistory } from '../../services/api/api.generated';
 import { formatDate } from '../../utils/dates';
 
-interface ChangeBreakdownSectionProps {
-  breakdown: ChangeBreakdown;
-  currency: string;
-}
-
 /** The steps from the opening to the closing value. Money in and out is no gain or loss, so it has no color. */
-export function ChangeBreakdownSection({ breakdown, currency }: ChangeBreakdownSectionProps): ReactElement {
+export function ChangeBreakdownSection({ history }: { history: ValuationHistory }): ReactElement | null {
+  const { changeBreakdown: breakdown, reportingCurrency: currency } = history;
+  if (breakdown === null) return null;
+
   return (
     <>
       <SectionTitle title="What changed" />

@@ -20,7 +20,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
 
   return (
     <>
-      <SummaryCard dashboard={dashboard} />
+      <SummaryCard dashboard={dashboard} onOpenPerformance={() => navigation.navigate('Performance')} />
       <QuickActions />
 
       <SectionTitle title="Portfolios" />

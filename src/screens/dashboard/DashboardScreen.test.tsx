@@ -138,6 +138,7 @@ describe('Hide amounts', () => {
 
 it.each([
   ['Open your profile', 'ProfileTab', undefined],
+  [/^Value trend/, 'Performance', undefined],
   [/Global Growth/, 'PortfolioDetail', { portfolioId: 'portfolio-1' }],
   ['See all upcoming maturities', 'Maturities', undefined],
   [/UK Treasury/, 'HoldingDetail', { portfolioId: 'portfolio-1', instrumentId: 'instrument-1' }],

@@ -7,10 +7,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SPACING } from '../../constants/layout';
 import type { HistoryPeriod, ValuationHistory } from '../../services/api/api.generated';
 import type { QueryResult } from '../../types/queryResult';
-import { ChangeBreakdownSection } from './ChangeBreakdownSection';
 import { HistorySkeleton } from './HistorySkeleton';
 import { PeriodChips } from './PeriodChips';
-import { ReturnsCard } from './ReturnsCard';
 import { ValuationCard, type ReadoutProps } from './ValuationCard';
 
 interface HistoryViewProps {
@@ -19,11 +17,11 @@ interface HistoryViewProps {
   onPeriodChange: (period: HistoryPeriod) => void;
   onRefresh: () => unknown;
   Readout: ComponentType<ReadoutProps>;
-  /** Sections that do not depend on the period. */
-  children: ReactNode;
+  /** Renders the sections below the valuation line. */
+  children: (history: ValuationHistory) => ReactNode;
 }
 
-/** The valuation line, the returns and "What changed" for one period, in each of their states. */
+/** The history of one period, led by its valuation line, or its loading, error or offline state. */
 export function HistoryView({
   query,
   period,
@@ -56,14 +54,7 @@ export function HistoryView({
             isLoading={history.period !== period}
             footer={periodChips}
           />
-          <ReturnsCard history={history} />
-          {history.changeBreakdown && (
-            <ChangeBreakdownSection
-              breakdown={history.changeBreakdown}
-              currency={history.reportingCurrency}
-            />
-          )}
-          {children}
+          {children(history)}
         </ScrollContent>
       )}
     </QueryView>

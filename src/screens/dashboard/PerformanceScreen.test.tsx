@@ -47,7 +47,7 @@ describe('the figures', () => {
   it('show the date and value of the selected point', async () => {
     await renderLoadedScreen();
 
-    adjustChart(screen.getByRole('slider', { name: /^Value over time/ }), 'decrement');
+    adjustChart(screen.getByRole('adjustable', { name: /^Value over time/ }), 'decrement');
 
     expect(screen.root).toHaveTextContent(/All portfolios · 2 Jan 2027£102,000.00/);
   });

@@ -6,9 +6,11 @@ import { useCachedDashboard } from '../../hooks/useCachedQueries';
 import { useGetCombinedHistoryQuery } from '../../services/api/api.generated';
 import type { DashboardScreenProps } from '../../types/mainTabNavigation';
 import { AllocationSection } from './AllocationSection';
+import { ChangeBreakdownSection } from './ChangeBreakdownSection';
 import { CombinedReadout } from './CombinedReadout';
 import { DEFAULT_HISTORY_PERIOD } from './historyPeriods';
 import { HistoryView } from './HistoryView';
+import { ReturnsCard } from './ReturnsCard';
 
 export function PerformanceScreen({ navigation }: DashboardScreenProps<'Performance'>): ReactElement {
   const [period, setPeriod] = useState(DEFAULT_HISTORY_PERIOD);
@@ -25,11 +27,17 @@ export function PerformanceScreen({ navigation }: DashboardScreenProps<'Performa
         onRefresh={() => Promise.all([historyQuery.refetch(), refetchDashboard()])}
         Readout={CombinedReadout}
       >
-        {dashboard && (
-          <AllocationSection
-            allocation={dashboard.allocation}
-            reportingCurrency={dashboard.reportingCurrency}
-          />
+        {(history) => (
+          <>
+            <ChangeBreakdownSection history={history} />
+            <ReturnsCard history={history} />
+            {dashboard && (
+              <AllocationSection
+                allocation={dashboard.allocation}
+                reportingCurrency={dashboard.reportingCurrency}
+              />
+            )}
+          </>
         )}
       </HistoryView>
     </Screen>

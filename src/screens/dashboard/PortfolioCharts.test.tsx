@@ -35,7 +35,7 @@ it('shows the latest value and the return over one year', async () => {
 it('shows the date and value of the selected point', async () => {
   await renderCharts();
 
-  adjustChart(screen.getByRole('slider', { name: /^Value over time/ }), 'decrement');
+  adjustChart(screen.getByRole('adjustable', { name: /^Value over time/ }), 'decrement');
 
   expect(screen.root).toHaveTextContent(/2 Jan 2027£102,000.00/);
 });

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { useGetPortfolioHistoryQuery, useListPositionsQuery } from '../../services/api/api.generated';
 import { AllocationSection } from './AllocationSection';
+import { ChangeBreakdownSection } from './ChangeBreakdownSection';
 import { DEFAULT_HISTORY_PERIOD } from './historyPeriods';
 import { HistoryView } from './HistoryView';
 import { PortfolioReadout } from './PortfolioReadout';
+import { ReturnsCard } from './ReturnsCard';
 
 /** The content of Portfolio detail's Charts segment. */
 export function PortfolioCharts({ portfolioId }: { portfolioId: string }): ReactElement {
@@ -20,11 +22,17 @@ export function PortfolioCharts({ portfolioId }: { portfolioId: string }): React
       onRefresh={() => Promise.all([historyQuery.refetch(), refetchPositions()])}
       Readout={PortfolioReadout}
     >
-      {positions && (
-        <AllocationSection
-          allocation={positions.allocation}
-          reportingCurrency={positions.reportingCurrency}
-        />
+      {(history) => (
+        <>
+          <ReturnsCard history={history} />
+          <ChangeBreakdownSection history={history} />
+          {positions && (
+            <AllocationSection
+              allocation={positions.allocation}
+              reportingCurrency={positions.reportingCurrency}
+            />
+          )}
+        </>
       )}
     </HistoryView>
   );

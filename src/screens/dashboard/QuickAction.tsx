@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import type { IconName } from '../../components/common/Icon';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Touchable } from '../../components/common/Touchable';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+
+/** The narrowest window in which the longest word of a label fits a quarter of the row. */
+const MIN_FOUR_COLUMN_WIDTH = 310;
 
 interface QuickActionProps {
   label: string;
@@ -16,14 +18,14 @@ interface QuickActionProps {
 }
 
 export function QuickAction({ label, icon, onPress, disabledReason }: QuickActionProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={disabledReason}
       disabled={disabledReason !== undefined}
       onPress={onPress}
-      style={[styles.action, isLargeText && styles.halfWidth]}
+      style={[styles.action, width < MIN_FOUR_COLUMN_WIDTH * fontScale && styles.halfWidth]}
     >
       <IconDisc icon={icon} size={50} />
       <AppText variant="caption" weight="medium" align="center">

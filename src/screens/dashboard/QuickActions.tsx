@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { SPACING } from '../../constants/layout';
@@ -7,14 +7,18 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { QuickAction } from './QuickAction';
 import { useDashboardNavigation } from './useDashboardNavigation';
 
+/** In a narrower window the row needs the gutter too, to fit its labels. */
+const MIN_WIDTH_WITH_GUTTER = 360;
+
 export function QuickActions(): ReactElement {
   const navigation = useDashboardNavigation();
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
   const offlineReason = isOffline ? 'Needs a connection' : undefined;
 
   return (
     <View style={styles.section}>
-      <View style={styles.actions}>
+      <View style={[styles.actions, width < MIN_WIDTH_WITH_GUTTER * fontScale && styles.withoutGutter]}>
         <QuickAction
           label="New payment"
           icon="paper-plane-outline"
@@ -58,6 +62,6 @@ export function QuickActions(): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, marginTop: SPACING.lg },
-  // The row extends into the gutter, so that the longest word fits its quarter on the narrowest phone.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  withoutGutter: { marginHorizontal: -SPACING.md },
 });

@@ -5,7 +5,7 @@ import { renderWithProviders } from '../../../test/renderWithProviders';
 import { SummaryCard } from './SummaryCard';
 
 function renderCard(overrides = {}) {
-  renderWithProviders(<SummaryCard dashboard={createDashboard(overrides)} />);
+  renderWithProviders(<SummaryCard dashboard={createDashboard(overrides)} onOpenPerformance={jest.fn()} />);
 }
 
 it('shows the total in the reporting currency', () => {

@@ -5,6 +5,7 @@ import { Sparkline } from '../../components/charts/Sparkline';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { MoneyText } from '../../components/common/MoneyText';
+import { Touchable } from '../../components/common/Touchable';
 import { Divider } from '../../components/lists/Divider';
 import { SPACING } from '../../constants/layout';
 import type { Dashboard } from '../../services/api/api.generated';
@@ -12,7 +13,12 @@ import { formatDate } from '../../utils/dates';
 import { PeriodChange } from './PeriodChange';
 import { StaleMark } from './StaleMark';
 
-export function SummaryCard({ dashboard }: { dashboard: Dashboard }): ReactElement {
+interface SummaryCardProps {
+  dashboard: Dashboard;
+  onOpenPerformance: () => void;
+}
+
+export function SummaryCard({ dashboard, onOpenPerformance }: SummaryCardProps): ReactElement {
   const { totalValue, reportingCurrency, asOf, staleValueCount, sparkline, performance } = dashboard;
 
   return (
@@ -33,7 +39,11 @@ export function SummaryCard({ dashboard }: { dashboard: Dashboard }): ReactEleme
         </AppText>
         <StaleMark staleValueCount={staleValueCount} />
       </View>
-      {sparkline.length > 0 && <Sparkline points={sparkline} currency={reportingCurrency} />}
+      {sparkline.length > 0 && (
+        <Touchable accessibilityHint="Opens Performance" onPress={onOpenPerformance}>
+          <Sparkline points={sparkline} currency={reportingCurrency} />
+        </Touchable>
+      )}
       <View style={styles.divider}>
         <Divider />
       </View>

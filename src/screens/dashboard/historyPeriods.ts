@@ -12,5 +12,5 @@ export const HISTORY_PERIOD_TEXTS: Record<HistoryPeriod, { label: string; phrase
   YTD: { label: 'YTD', phrase: 'this year' },
   '1Y': { label: '1Y', phrase: 'over 1 year' },
   '3Y': { label: '3Y', phrase: 'over 3 years' },
-  MAX: { label: 'Max', phrase: 'since the start' },
+  MAX: { label: 'Max', phrase: 'overall' },
 };
