@@ -18,7 +18,15 @@ function measurePinch({ touches }: TouchEvent): { distance: number; center: Poin
   };
 }
 
-/** Fits the pages to the width of the screen, and zooms on a pinch or a double tap. */
+function getWidestPageWidth(viewer: PDFViewer): number {
+  const pageWidths = Array.from(
+    { length: viewer.pagesCount },
+    (_, index): number => viewer.getPageView(index).width,
+  );
+  return Math.max(...pageWidths);
+}
+
+/** Fits the widest page to the screen, and zooms on a pinch or a double tap. */
 export function enableZoom(viewer: PDFViewer): void {
   const { container } = viewer;
   let fittedScale = viewer.currentScale;
@@ -26,8 +34,8 @@ export function enableZoom(viewer: PDFViewer): void {
 
   function fitWidth(): void {
     const zoom = viewer.currentScale / fittedScale;
-    const pageWidth: number = viewer.getPageView(0).width;
-    fittedScale = (viewer.currentScale * (container.clientWidth - 2 * GUTTER_PX)) / pageWidth;
+    fittedScale =
+      (viewer.currentScale * (container.clientWidth - 2 * GUTTER_PX)) / getWidestPageWidth(viewer);
     const wasAtTop = container.scrollTop <= GUTTER_PX;
     viewer.currentScale = fittedScale * zoom;
     // pdf.js scrolls to the page's edge, which would hide the margin above it.
@@ -65,5 +73,7 @@ export function enableZoom(viewer: PDFViewer): void {
   container.addEventListener('touchmove', updatePinch, { passive: true });
   container.addEventListener('dblclick', toggleZoom);
   window.addEventListener('resize', fitWidth);
+  // Until this event, pdf.js assumes that every page has the size of the first.
+  viewer.eventBus.on('pagesloaded', fitWidth);
   fitWidth();
 }

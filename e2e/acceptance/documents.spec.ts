@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
 import { sendRequest, sendStaffRequest } from '../support/api';
 import { openApp, openTab, pressButton, signIn } from '../support/app';
 import { createClient } from '../support/clients';
@@ -10,6 +11,14 @@ import { goOffline, restoreRequests, transformResponses } from '../support/netwo
 import { test } from '../support/test';
 
 const MAX_STORAGE_ENTRY_LENGTH = 2_000_000;
+
+const PORTRAIT_THEN_LANDSCAPE_PDF = `%PDF-1.7
+1 0 obj << /Type /Catalog /Pages 2 0 R >> endobj
+2 0 obj << /Type /Pages /Count 2 /Kids [3 0 R 4 0 R] >> endobj
+3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >> endobj
+4 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 842 595] >> endobj
+trailer << /Root 1 0 R >>
+%%EOF`;
 
 let statementPdf;
 
@@ -49,6 +58,18 @@ test('check 7: tapping an unread statement opens its PDF and marks it read', asy
   await expect(page.getByRole('tab', { name: 'Documents' })).not.toHaveAccessibleName(/unread/);
 });
 
+test('Statements on the Dashboard replaces the filters of the list', async ({ page }) => {
+  await signIn(page, TEST_LOGINS.established);
+  await openTab(page, 'Documents');
+  await page.getByRole('checkbox', { name: 'Unread' }).click();
+  await openTab(page, 'Dashboard');
+
+  await pressButton(page, 'Statements');
+
+  await expect(page.getByRole('button', { name: 'Category, Statements' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Unread' })).not.toBeChecked();
+});
+
 test('scrolling reaches the last page', async ({ page }) => {
   await openDocumentsTab(page);
   await openDocument(page, 'Monthly statement');
@@ -56,6 +77,14 @@ test('scrolling reaches the last page', async ({ page }) => {
   await page.mouse.wheel(0, 5000);
 
   await expect(getPdfFrame(page).getByText(/^Page (\d+) of \1$/)).toBeInViewport();
+});
+
+test('a landscape page after a portrait cover fits the screen', async ({ page }) => {
+  await openDocumentsTab(page, { content: PORTRAIT_THEN_LANDSCAPE_PDF });
+
+  await openDocument(page, 'Monthly statement');
+
+  await expect(getPdfFrame(page).locator('canvas').nth(1)).toBeInViewport({ ratio: 0.99 });
 });
 
 test('scrolling a PDF restarts the idle timeout', async ({ page }) => {
