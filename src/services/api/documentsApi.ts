@@ -8,4 +8,4 @@ export const documentsApi = api.enhanceEndpoints({
   },
 });
 
-export const { useMarkDocumentReadMutation } = documentsApi;
+export const { useListDocumentsQuery, useMarkDocumentReadMutation } = documentsApi;

@@ -4,6 +4,7 @@ import { formatDate } from './formatters.js';
 import { COLORS, drawRule, drawText, PAGE, TEXT_STYLES, type Pdf } from './pdfStyle.js';
 
 const BAND_HEIGHT = 188;
+const MAX_TITLE_WIDTH = 470;
 
 function drawLogo(pdf: Pdf, top: number, size: number, letterColor: string): void {
   // The mark is drawn on a 64-unit grid, and its left edge is at 10.
@@ -34,10 +35,8 @@ export function drawLetterhead(pdf: Pdf, content: DocumentContent, client: Clien
     { ...caption, size: 7, color: COLORS.gold },
     { x: 92, y: 65, characterSpacing: 1.8 },
   );
-  const titleSize = Math.min(
-    title.size,
-    (title.size * (PAGE.contentWidth - 40)) / pdf.font(title.font, title.size).widthOfString(content.title),
-  );
+  const titleWidthPerPoint = pdf.font(title.font, 1).widthOfString(content.title);
+  const titleSize = Math.min(title.size, Math.floor(MAX_TITLE_WIDTH / titleWidthPerPoint));
   drawText(pdf, content.title, { ...title, size: titleSize }, { x: PAGE.margin, y: 114 });
   drawText(
     pdf,
