@@ -86,7 +86,7 @@ describe('the absolute timeout', () => {
 
     await advanceTime(31_000);
 
-    expect(screen.getByText(/Signing out in \d+ seconds/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your session ends in \d+ seconds/)).toBeOnTheScreen();
   });
 });
 

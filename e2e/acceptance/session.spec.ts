@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { enterPin, openApp, openTab, signIn } from '../support/app';
+import { enterPin, openApp, openTab, pressButton, signIn } from '../support/app';
 import { expectHeading } from '../support/auth';
 import { createClient } from '../support/clients';
 import { importPortfolio } from '../support/importPortfolio';
@@ -43,6 +43,15 @@ test('check 12: five idle minutes lead to PIN entry', async ({ page }) => {
 
   await expectHeading(page, 'Enter your PIN');
   await expect(getVisibleTotals(page)).toHaveCount(0);
+});
+
+test('the idle warning lets the client stay signed in', async ({ page }) => {
+  await page.clock.fastForward('04:30');
+
+  await pressButton(page, 'Stay signed in');
+  await page.clock.fastForward('04:00');
+
+  await expect(page.getByRole('button', { name: 'New payment' })).toBeEnabled();
 });
 
 test('PIN entry leads from another tab to the Dashboard', async ({ page }) => {

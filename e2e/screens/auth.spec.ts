@@ -116,7 +116,7 @@ test('timeouts', async ({ page }) => {
   await enterPin(page);
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
   await setElapsedSeconds(1775);
-  await captureWithText(page, 'Signing out in 25 seconds', 'timeout-absolute-warning');
+  await captureWithText(page, 'Your session ends in 25 seconds', 'timeout-absolute-warning');
 
   await setElapsedSeconds(1800);
   await captureWithText(page, 'Your session has timed out', 'sign-in-expired');

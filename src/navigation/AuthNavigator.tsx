@@ -4,7 +4,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 
 import { OverlayHost } from '../components/modals/OverlayHost';
+import { HeaderBannerContext } from '../contexts/HeaderBannerContext';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { ExpiryBanner } from '../screens/auth/ExpiryBanner';
 import { PasswordChangeScreen } from '../screens/auth/PasswordChangeScreen';
 import { PinChangeScreen } from '../screens/auth/PinChangeScreen';
 import { PinEntryScreen } from '../screens/auth/PinEntryScreen';
@@ -36,12 +38,14 @@ export function AuthNavigator({ step }: { step: AuthStep }): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <OverlayHost>
-        <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-          <Stack.Screen name="AuthStep" component={STEP_SCREENS[step]} options={{ title: 'Sign in' }} />
-          <Stack.Screen name="Recovery" component={RecoveryScreen} />
-        </Stack.Navigator>
-      </OverlayHost>
+      <HeaderBannerContext value={step !== 'signIn' && <ExpiryBanner />}>
+        <OverlayHost>
+          <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+            <Stack.Screen name="AuthStep" component={STEP_SCREENS[step]} options={{ title: 'Sign in' }} />
+            <Stack.Screen name="Recovery" component={RecoveryScreen} />
+          </Stack.Navigator>
+        </OverlayHost>
+      </HeaderBannerContext>
     </NavigationContainer>
   );
 }

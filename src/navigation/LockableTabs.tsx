@@ -6,9 +6,18 @@ import { OfflineBanner } from '../components/common/OfflineBanner';
 import { FlashMessageHost } from '../components/modals/FlashMessageHost';
 import { OverlayHost } from '../components/modals/OverlayHost';
 import { HeaderBannerContext } from '../contexts/HeaderBannerContext';
+import { ExpiryBanner } from '../screens/auth/ExpiryBanner';
+import { IdleWarningSheet } from '../screens/auth/IdleWarningSheet';
 import type { MainTabParamList } from '../types/mainTabNavigation';
 import { MainTabNavigator } from './MainTabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
+
+const HEADER_BANNERS = (
+  <>
+    <OfflineBanner />
+    <ExpiryBanner />
+  </>
+);
 
 /** The tabs. While locked they keep their state, and are hidden from sight, touch and screen readers. */
 export function LockableTabs({ isLocked }: { isLocked: boolean }): ReactElement {
@@ -25,9 +34,10 @@ export function LockableTabs({ isLocked }: { isLocked: boolean }): ReactElement 
   return (
     <View aria-hidden={isLocked} collapsable={false} style={isLocked ? styles.hidden : styles.visible}>
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-        <HeaderBannerContext value={<OfflineBanner />}>
+        <HeaderBannerContext value={HEADER_BANNERS}>
           <OverlayHost isCovered={isLocked}>
             <MainTabNavigator />
+            <IdleWarningSheet />
           </OverlayHost>
         </HeaderBannerContext>
       </NavigationContainer>

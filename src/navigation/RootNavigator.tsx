@@ -5,7 +5,6 @@ import { useDevice } from '../contexts/DeviceContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useReportActivity } from '../hooks/useReportActivity';
 import { PrivacyCover } from '../screens/auth/PrivacyCover';
-import { TimeoutWarning } from '../screens/auth/TimeoutWarning';
 import { useAppSelector } from '../store/hooks';
 import { selectAuthStep } from '../store/selectors';
 import { AuthNavigator } from './AuthNavigator';
@@ -40,7 +39,6 @@ export function RootNavigator(): ReactElement {
     <View testID="app-root" onStartShouldSetResponderCapture={handleTouchCapture} style={styles.root}>
       {areTabsMounted && <LockableTabs isLocked={authStep !== null} />}
       {authStep !== null && <AuthNavigator step={authStep} />}
-      <TimeoutWarning />
       <PrivacyCover />
     </View>
   );

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Gradient } from '../common/Gradient';
 import { HeaderInset } from '../common/HeaderInset';
 import { Logo } from '../common/Logo';
 import { TextLink } from '../common/TextLink';
 import { PinInput } from './PinInput';
-
-const MIN_WINDOW_HEIGHT_FOR_LOGO = 640;
 
 export interface PinPromptAction {
   label: string;
@@ -31,7 +30,7 @@ interface PinPromptProps {
 /** A whole screen that asks for a PIN on the brand gradient. */
 export function PinPrompt({ title, message, error, onSubmit, actions }: PinPromptProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(title);
 
   return (
@@ -39,7 +38,7 @@ export function PinPrompt({ title, message, error, onSubmit, actions }: PinPromp
       <HeaderInset />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {windowHeight >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={56} />}
+          {!isShortWindow && <Logo size={56} />}
           <AppText role="heading" variant="title" color="onGradient" align="center" style={styles.title}>
             {title}
           </AppText>

@@ -72,7 +72,7 @@ export function RecoveryScreen({ navigation, route: { params } }: AuthScreenProp
                 placeholder="DD/MM/YYYY"
                 icon="calendar-outline"
                 keyboardType="number-pad"
-                autoComplete="birthdate-full"
+                autoComplete="off"
                 returnKeyType="done"
                 value={field.value}
                 error={fieldState.error?.message}

@@ -9,16 +9,16 @@ import { Icon } from '../../components/common/Icon';
 import { Screen } from '../../components/common/Screen';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { AuthScreenProps } from '../../types/authNavigation';
 import { SignInForm } from './SignInForm';
 import { Wordmark } from './Wordmark';
-
-const MIN_WINDOW_HEIGHT_FOR_FULL_WORDMARK = 720;
 
 export function SignInScreen({ navigation }: AuthScreenProps<'AuthStep'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const [brandHeight, setBrandHeight] = useState(windowHeight / 2);
 
@@ -42,7 +42,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'AuthStep'>): React
           contentContainerStyle={{ minHeight: windowHeight - insets.top }}
         >
           <View style={styles.brand} onLayout={(event) => setBrandHeight(event.nativeEvent.layout.height)}>
-            <Wordmark isCompact={windowHeight < MIN_WINDOW_HEIGHT_FOR_FULL_WORDMARK} />
+            <Wordmark isCompact={isShortWindow} />
           </View>
           <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.xl }]}>
             <SignInForm onRecover={(params) => navigation.navigate('Recovery', params)} />
