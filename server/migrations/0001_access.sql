@@ -108,6 +108,7 @@ CREATE TABLE audit_events (
 );
 CREATE INDEX audit_events_occurred_at_idx ON audit_events (occurred_at, id);
 CREATE INDEX audit_events_user_id_idx ON audit_events (user_id, occurred_at, id);
+CREATE INDEX audit_events_action_idx ON audit_events (action text_pattern_ops);
 CREATE INDEX audit_events_staff_name_idx ON audit_events (lower(staff_name), occurred_at, id)
   WHERE staff_name IS NOT NULL;
 
