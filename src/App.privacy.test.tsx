@@ -29,10 +29,10 @@ async function idleFor(durationMs) {
 }
 
 /** Signs in again without letting the server answer for the Dashboard. */
-async function signInAgain(externalId) {
-  fakeApi.stubResponse('POST /auth/sign-in', createNewSession('pin_required', 'token-2'));
+async function signInAgain(userId) {
+  fakeApi.stubResponse('POST /auth/sign-in', createNewSession('pin_required', { token: 'token-2', userId }));
   fakeApi.stubPending('GET /dashboard');
-  await submitSignIn(externalId);
+  await submitSignIn();
   await enterPin();
   await screen.findByText('Total wealth');
 }
@@ -92,15 +92,15 @@ describe('after a session expires', () => {
   it('shows the next client none of the previous client’s figures', async () => {
     await idleFor(30 * MINUTE_MS);
 
-    await signInAgain('rmehta');
+    await signInAgain('user-2');
 
     expect(screen.queryByText(TOTAL_VALUE, { includeHiddenElements: true })).toBeNull();
   });
 
-  it('keeps the cache for the same user ID in another case', async () => {
+  it('keeps the cache for the same client', async () => {
     await idleFor(30 * MINUTE_MS);
 
-    await signInAgain('EHartley');
+    await signInAgain('user-1');
 
     expect(screen.getByText(TOTAL_VALUE)).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('sign-out', () => {
     await pressButton('Sign out');
     await relaunchApp();
 
-    await signInAgain('ehartley');
+    await signInAgain('user-1');
 
     expect(screen.queryByText(TOTAL_VALUE)).toBeNull();
   });

@@ -1,9 +1,5 @@
-import {
-  useGetDashboardQuery,
-  useListDocumentsQuery,
-  type Dashboard,
-  type ClientDocumentList,
-} from '../services/api/api.generated';
+import { useGetDashboardQuery, type Dashboard, type ClientDocumentList } from '../services/api/api.generated';
+import { useListDocumentsQuery } from '../services/api/documentsApi';
 import { useAppSelector } from '../store/hooks';
 import type { QueryResult } from '../types/queryResult';
 

@@ -78,7 +78,7 @@ it('sends no request while the session is idle', async () => {
 it('discards a response that arrives after another client has signed in', async () => {
   const store = createTestStore();
   fakeApi.stubResponse(DASHBOARD, () => {
-    const session = createNewSession('active', 'token-2');
+    const session = createNewSession('active', { token: 'token-2', userId: 'user-2' });
     store.dispatch(sessionStarted({ ...session, externalId: 'rmehta', signedInAt: Date.now() }));
     return { totalValue: '100.00' };
   });

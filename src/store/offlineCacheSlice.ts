@@ -12,7 +12,7 @@ interface CacheEntry<Data> {
 }
 
 export interface OfflineCache {
-  /** The normalized user ID of the client whose data this is. */
+  /** The `userId` of the client whose data this is. */
   ownerId: string | null;
   hasPinHash: boolean;
   dashboard: CacheEntry<Dashboard> | null;
@@ -35,10 +35,9 @@ export const offlineCacheSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(sessionStarted, (cache, { payload }) => {
-        const ownerId = payload.externalId.trim().toLowerCase();
-        return ownerId === cache.ownerId ? cache : { ...initialState, ownerId };
-      })
+      .addCase(sessionStarted, (cache, { payload: { userId } }) =>
+        userId === cache.ownerId ? cache : { ...initialState, ownerId: userId },
+      )
       .addCase(sessionEnded, () => initialState)
       .addMatcher(api.endpoints.getDashboard.matchFulfilled, (cache, { payload, meta }) => {
         cache.dashboard = { data: payload, fetchedAt: meta.fulfilledTimeStamp };
