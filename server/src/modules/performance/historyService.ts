@@ -64,6 +64,8 @@ export function getHistory(
     if (portfolioId !== null && !histories[0]?.isOpen) throw createPortfolioNotFoundError(scope);
     const days = combineDailyValues(histories.map((history) => history.days));
     const periodDays = startDate ? selectAvailablePeriod(days, startDate) : days;
+    // PostgreSQL sums the income and fees while the returns are calculated.
+    const pendingBreakdown = loadChangeBreakdown(transaction, histories, periodDays, reportingCurrency);
     return {
       period,
       reportingCurrency,
@@ -71,7 +73,7 @@ export function getHistory(
       points: selectChartPoints(periodDays, MAX_CHART_POINT_COUNT, reportingCurrency),
       monthlyReturns: listMonthlyReturns(days, monthlyStartDate),
       yearlyReturns: period === 'MAX' ? listYearlyReturns(days) : [],
-      changeBreakdown: await loadChangeBreakdown(transaction, histories, periodDays, reportingCurrency),
+      changeBreakdown: await pendingBreakdown,
     };
   });
 }
