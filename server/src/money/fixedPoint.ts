@@ -1,6 +1,6 @@
 /**
- * A decimal number as an integer count of 10⁻¹². A history converts and sums thousands of daily values, which
- * is far slower with big.js than with native integers.
+ * A decimal number as an integer count of 10⁻¹². A history or a list of holdings takes thousands of divisions, which
+ * are far slower with big.js than with native integers.
  */
 export type FixedPoint = bigint;
 
