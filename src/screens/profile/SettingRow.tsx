@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import type { IconName } from '../../components/common/Icon';
 import { IconDisc } from '../../components/common/IconDisc';
 import { ListRow } from '../../components/lists/ListRow';
+import { SPACING } from '../../constants/layout';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { joinLabels } from '../../utils/text';
 
