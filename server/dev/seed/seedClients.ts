@@ -1,11 +1,11 @@
-import { addYears } from 'date-fns';
+import { addYears, subHours } from 'date-fns';
 
 import type { ServerContext } from '../../src/context.js';
 import { executeStatement } from '../../src/database/queries.js';
 import { runInTransaction } from '../../src/database/runInTransaction.js';
 import { hashCredential } from '../../src/modules/auth/credentials/credentialHashing.js';
 import { MAX_FAILED_ATTEMPT_COUNT } from '../../src/modules/auth/credentials/credentialState.js';
-import { saveCredentialState } from '../../src/modules/auth/credentials/userRepository.js';
+import { saveCredentialState, updateLastSignIn } from '../../src/modules/auth/credentials/userRepository.js';
 import { createClient } from '../../src/modules/clients/clientService.js';
 import {
   TEST_DATE_OF_BIRTH,
@@ -41,6 +41,7 @@ async function seedRegisteredClient(
       pin: { hash: await hashCredential(TEST_PIN), failedCount: 0 },
       isPinVoided: false,
     });
+    await updateLastSignIn(transaction, userId, subHours(context.clock.now(), 50));
   });
   return userId;
 }
