@@ -82,6 +82,17 @@ test('loading, error and offline', async ({ page }) => {
   await captureWithText(page, 'offline', 'needs a connection');
 });
 
+test('hidden amounts and a failed export', async ({ page }) => {
+  await failRequests(page, '/portfolios/*/transactions/export');
+  await signIn(page, TEST_LOGINS.established);
+  await pressButton(page, 'Hide amounts');
+  await pressFirst(page, /^Global Growth/);
+  await captureWithText(page, 'holdings-hidden', 'Unrealised P/L');
+  await openTab(page, 'Transactions');
+  await pressButton(page, 'Export as CSV');
+  await captureWithText(page, 'export-failed', 'Something went wrong');
+});
+
 test('cash only', async ({ page }) => {
   const client = await createClient();
   await importPortfolio(client, {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/layout';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -35,7 +36,13 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, kind === 'menu' && styles.menu, isSelected && styles.selected]}>
-        <AppText variant="label" weight="medium" color={color} style={styles.label}>
+        <AppText
+          variant="label"
+          weight="medium"
+          color={color}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {kind === 'menu' && <Icon name="chevron-down" size={14} color={color} />}

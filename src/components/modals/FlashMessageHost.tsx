@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { FONTS, TEXT_VARIANTS } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { IconDisc } from '../common/IconDisc';
+import { AnimatedFlashMessage } from './AnimatedFlashMessage';
 
 const DISPLAY_DURATION_MS = 4000;
 
@@ -17,6 +18,8 @@ export function FlashMessageHost(): ReactElement {
     <FlashMessage
       position="top"
       floating
+      animated={false}
+      MessageComponent={AnimatedFlashMessage}
       statusBarHeight={insets.top}
       duration={DISPLAY_DURATION_MS}
       icon="auto"

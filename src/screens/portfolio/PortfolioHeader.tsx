@@ -7,6 +7,7 @@ import { MoneyText } from '../../components/common/MoneyText';
 import { PercentText } from '../../components/common/PercentText';
 import { SPACING } from '../../constants/layout';
 import { MANDATE_LABELS } from '../../constants/mandates';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { PortfolioSummary } from '../../services/api/api.generated';
 
@@ -34,13 +35,19 @@ export function PortfolioHeader({
             variant="amount"
             color="onGradient"
           />
-          <AppText variant="footnote" color="onGradientMuted" align="center">
+          <AppText
+            variant="footnote"
+            color="onGradientMuted"
+            align="center"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
             <PercentText
               percent={portfolio.yearToDateReturnPercent}
               variant="footnote"
               weight="semibold"
               isChange
               isOnGradient
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             />{' '}
             YTD · {MANDATE_LABELS[portfolio.mandate]}
           </AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/common/Badge';
 import { MoneyText } from '../../../components/common/MoneyText';
 import { ListRow } from '../../../components/lists/ListRow';
-import { useFigureMask, useMoneyFormatter } from '../../../contexts/AmountMaskContext';
+import { useFigureMask, useIsAmountMasked, useMoneyFormatter } from '../../../contexts/AmountMaskContext';
 import { useSpokenMoneyFormatter } from '../../../hooks/useSpokenMoneyFormatter';
 import { formatPrice } from '../../../utils/money';
 import { formatPercent, formatQuantity } from '../../../utils/numbers';
@@ -17,6 +17,7 @@ interface HoldingRowProps {
 }
 
 export function HoldingRow({ holding, reportingCurrency, onOpen }: HoldingRowProps): ReactElement {
+  const isMasked = useIsAmountMasked();
   const formatMoney = useMoneyFormatter();
   const formatSpokenMoney = useSpokenMoneyFormatter(reportingCurrency);
   const maskFigure = useFigureMask();
@@ -52,7 +53,7 @@ export function HoldingRow({ holding, reportingCurrency, onOpen }: HoldingRowPro
         name,
         staleLabel,
         `value ${formatSpokenMoney(value)}`,
-        size,
+        !isMasked && size,
         weight && `weight ${weight}`,
         unrealisedGain !== null && `unrealised profit or loss ${formatSpokenMoney(unrealisedGain)}`,
       )}
