@@ -18,16 +18,14 @@ export function sumIncomeAndFees(
   return queryRow<IncomeAndFees>(
     database,
     `WITH bookings AS MATERIALIZED (
-       SELECT is_fee, convert_amount(amount, from_per_eur, to_per_eur) AS amount
+       SELECT booking.type = 'fee' AS is_fee, convert_amount(booking.amount, from_per_eur, to_per_eur) AS amount
        FROM json_to_recordset($1) AS range ("portfolioId" uuid, "openingDate" date, "closingDate" date)
-       CROSS JOIN LATERAL (
-         SELECT type = 'fee' AS is_fee, booking_date, currency, sum(amount) AS amount
-         FROM transactions
-         WHERE portfolio_id = "portfolioId" AND booking_date > "openingDate" AND booking_date <= "closingDate"
-           AND type IN ('dividend', 'coupon', 'fee') AND NOT is_cancelled
-         GROUP BY type, booking_date, currency
-       ) AS daily_total
-       LEFT JOIN LATERAL find_cross_rate(currency, $2, booking_date) ON true
+       JOIN transactions AS booking
+         ON booking.portfolio_id = range."portfolioId"
+         AND booking.booking_date > range."openingDate"
+         AND booking.booking_date <= range."closingDate"
+       LEFT JOIN LATERAL find_cross_rate(booking.currency, $2, booking.booking_date) ON true
+       WHERE booking.type IN ('dividend', 'coupon', 'fee') AND NOT booking.is_cancelled
      )
      SELECT
        (SELECT complete_total(sum(amount), every(amount IS NOT NULL)) FROM bookings WHERE NOT is_fee) AS income,
