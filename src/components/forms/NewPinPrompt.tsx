@@ -6,8 +6,8 @@ import { findPinViolation } from '../../utils/credentialRules';
 import { PinPrompt, type PinPromptAction } from './PinPrompt';
 
 const VIOLATION_MESSAGES = new Map([
-  ['repeated_digit', 'Choose a PIN that isn’t one digit repeated.'],
-  ['sequence', 'Choose a PIN that isn’t a sequence of digits.'],
+  ['repeated_digit', 'Avoid the same digit throughout.'],
+  ['sequence', 'Avoid a sequence of digits.'],
   ['unchanged', 'Choose a PIN that differs from your last one.'],
 ]);
 

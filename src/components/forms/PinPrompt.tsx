@@ -38,7 +38,7 @@ export function PinPrompt({ title, message, error, onSubmit, actions }: PinPromp
       <HeaderInset />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {!isShortWindow && <Logo size={56} />}
+          <Logo size={isShortWindow ? 44 : 56} />
           <AppText role="heading" variant="title" color="onGradient" align="center" style={styles.title}>
             {title}
           </AppText>

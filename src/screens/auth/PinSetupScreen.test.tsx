@@ -28,7 +28,7 @@ it('starts again when the entries differ', async () => {
 });
 
 it.each([
-  ['777777', /one digit repeated/],
+  ['777777', /the same digit throughout/],
   ['567890', /a sequence of digits/],
 ])('refuses %s at the first entry', async (pin, expectedMessage) => {
   await enterPin(pin);
