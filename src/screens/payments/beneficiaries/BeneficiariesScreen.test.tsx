@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../../test/fakeApi';
 import { createBeneficiary } from '../../../../test/paymentFactories';
-import { openPayments, pressControl } from '../../../../test/paymentsDriver';
+import { confirmWithPin, openPayments, openReview, pressControl } from '../../../../test/paymentsDriver';
 
 async function openBeneficiaries() {
   await openPayments();
@@ -28,6 +28,17 @@ describe('BeneficiariesScreen', () => {
     await pressControl('Add a beneficiary');
 
     expect(screen.getByRole('heading', { name: 'New beneficiary' })).toBeOnTheScreen();
+  });
+
+  it('shows a beneficiary that a payment has just saved', async () => {
+    await openReview();
+    await confirmWithPin();
+    await pressControl('Done');
+    fakeApi.stubResponse('GET /beneficiaries', { items: [createBeneficiary({ name: 'Harbour Yard' })] });
+
+    await pressControl('Beneficiaries');
+
+    expect(screen.getByText('Harbour Yard')).toBeOnTheScreen();
   });
 
   it('offers Retry after a server error', async () => {

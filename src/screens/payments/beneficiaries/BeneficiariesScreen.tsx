@@ -15,7 +15,8 @@ import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
 import { formatBankDetails } from '../common/paymentText';
 
 export function BeneficiariesScreen({ navigation }: PaymentsScreenProps<'Beneficiaries'>): ReactElement {
-  const query = useListBeneficiariesQuery();
+  // Submitting a payment can save a beneficiary.
+  const query = useListBeneficiariesQuery(undefined, { refetchOnMountOrArgChange: true });
   const openEmptyForm = (): void => navigation.navigate('BeneficiaryForm');
 
   function renderRow(beneficiary: Beneficiary): ReactElement {

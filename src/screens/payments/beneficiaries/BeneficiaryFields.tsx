@@ -6,7 +6,7 @@ import { Segments } from '../../../components/common/Segments';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SPACING } from '../../../constants/layout';
 import type { Option } from '../../../types/option';
-import { formatSortCode } from '../common/paymentText';
+import { formatIban, formatSortCode } from '../common/paymentText';
 import { removeSeparators, type BeneficiaryValues } from './beneficiarySchema';
 
 const ACCOUNT_TYPES: Option<BeneficiaryValues['accountType']>[] = [
@@ -29,8 +29,11 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
   const { field: accountType } = useController({ control, name: 'beneficiary.accountType' });
   const isUkAccount = accountType.value === 'uk';
 
-  function reformatSortCode(): void {
-    setValue('beneficiary.sortCode', formatSortCode(removeSeparators(getValues('beneficiary.sortCode'))));
+  function reformatField(
+    name: 'beneficiary.sortCode' | 'beneficiary.iban',
+    formatCode: (code: string) => string,
+  ): void {
+    setValue(name, formatCode(removeSeparators(getValues(name)).toUpperCase()));
   }
 
   return (
@@ -56,7 +59,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             label="Sort code"
             placeholder="6 digits"
             keyboardType="number-pad"
-            onBlur={reformatSortCode}
+            onBlur={() => reformatField('beneficiary.sortCode', formatSortCode)}
             onSubmitEditing={() => setFocus('beneficiary.accountNumber')}
           />
           <FormTextField
@@ -81,6 +84,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             label="IBAN"
             placeholder="Starts with a country code"
             autoCapitalize="characters"
+            onBlur={() => reformatField('beneficiary.iban', formatIban)}
             onSubmitEditing={() => setFocus('beneficiary.bic')}
           />
           <FormTextField
@@ -89,7 +93,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             name="beneficiary.bic"
             label="BIC"
             placeholder="8 or 11 characters"
-            hint="Also called a SWIFT code. Optional in most of Europe."
+            hint="The SWIFT code. Optional in most of Europe."
             autoCapitalize="characters"
             returnKeyType="done"
             onSubmitEditing={onComplete}

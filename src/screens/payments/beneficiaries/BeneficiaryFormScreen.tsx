@@ -84,8 +84,8 @@ export function BeneficiaryFormScreen({
         </FormProvider>
         <Notice
           kind="info"
-          title="Sent these details by e-mail or text?"
-          message="Confirm them with the beneficiary on a number you trust."
+          title="Got these details by e-mail or text?"
+          message="Check them on a number you trust."
         />
         {savedBeneficiary && (
           <DeleteBeneficiaryButton

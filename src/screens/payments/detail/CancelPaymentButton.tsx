@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { showErrorMessage, showSuccessMessage } from '../../../components/modals/flashMessages';
@@ -9,7 +8,6 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Payment } from '../../../services/api/api.generated';
 import { toApiError } from '../../../services/api/apiError';
 import { useCancelPaymentMutation } from '../../../services/api/paymentsApi';
-import { describeCancellation } from '../common/paymentText';
 
 function describeFailure(error: unknown): string {
   return toApiError(error).code === 'invalid_transition'
@@ -39,9 +37,6 @@ export function CancelPaymentButton({ payment }: { payment: Payment }): ReactEle
         isDisabled={isOffline}
         onPress={() => setIsDialogOpen(true)}
       />
-      <AppText variant="footnote" color="textMuted" align="center">
-        {describeCancellation(payment)}
-      </AppText>
       <ConfirmDialog
         isOpen={isDialogOpen}
         icon="close-circle-outline"

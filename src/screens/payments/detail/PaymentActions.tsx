@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { SPACING } from '../../../constants/layout';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useShareDownload } from '../../../hooks/useShareDownload';
 import type { Payment } from '../../../services/api/api.generated';
 import { OfflineHint } from '../common/OfflineHint';
+import { describeCancellation } from '../common/paymentText';
 import { CancelPaymentButton } from './CancelPaymentButton';
 
 interface PaymentActionsProps {
@@ -17,6 +19,7 @@ interface PaymentActionsProps {
 export function PaymentActions({ payment, onPayAgain }: PaymentActionsProps): ReactElement {
   const isOffline = useIsOffline();
   const { shareDownload, isSharing } = useShareDownload();
+  const isCancellable = payment.cancellableUntil !== null;
 
   function shareConfirmation(): void {
     void shareDownload({
@@ -28,28 +31,42 @@ export function PaymentActions({ payment, onPayAgain }: PaymentActionsProps): Re
 
   return (
     <View style={styles.actions}>
-      <OfflineHint message="These actions need a connection." />
-      {payment.status === 'executed' && (
+      <View style={styles.buttons}>
+        {payment.status === 'executed' && (
+          <Button
+            label="Share confirmation"
+            icon="share-outline"
+            isDisabled={isOffline}
+            isLoading={isSharing}
+            onPress={shareConfirmation}
+            style={styles.button}
+          />
+        )}
         <Button
-          label="Share confirmation"
-          icon="share-outline"
+          label="Pay again"
+          variant="secondary"
           isDisabled={isOffline}
-          isLoading={isSharing}
-          onPress={shareConfirmation}
+          onPress={onPayAgain}
+          style={styles.button}
         />
+        {isCancellable && (
+          <View style={styles.button}>
+            <CancelPaymentButton payment={payment} />
+          </View>
+        )}
+      </View>
+      <OfflineHint message="These actions need a connection." />
+      {isCancellable && (
+        <AppText variant="footnote" color="textMuted" align="center">
+          {describeCancellation(payment)}
+        </AppText>
       )}
-      <Button
-        label="Pay again"
-        icon="repeat-outline"
-        variant="secondary"
-        isDisabled={isOffline}
-        onPress={onPayAgain}
-      />
-      {payment.cancellableUntil !== null && <CancelPaymentButton payment={payment} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm, marginTop: SPACING.lg },
+  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

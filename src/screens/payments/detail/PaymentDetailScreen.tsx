@@ -38,18 +38,18 @@ export function PaymentDetailScreen({
             {payment.rejectReason !== null && (
               <Notice
                 kind="error"
-                title="No money left your account."
+                title="We didn’t send this payment."
                 message={payment.rejectReason}
                 style={styles.reason}
               />
             )}
             <PaymentCard payment={payment} />
-            <GroupLabel label="Progress" />
-            <PaymentTimeline payment={payment} />
             <PaymentActions
               payment={payment}
               onPayAgain={() => navigation.navigate('PaymentForm', { sourcePaymentId: paymentId })}
             />
+            <GroupLabel label="Progress" />
+            <PaymentTimeline payment={payment} />
           </ScrollContent>
         )}
       </QueryView>

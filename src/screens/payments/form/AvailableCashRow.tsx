@@ -52,7 +52,7 @@ export function AvailableCashRow({
           <Divider />
           <MoneyRow
             {...moneyProps}
-            label="Less payments in progress"
+            label="Less open payments"
             amount={balance?.openPaymentsAmount ?? null}
           />
         </View>

@@ -11,6 +11,7 @@ import { groupItems } from '../../../utils/groupItems';
 import { joinDetails } from '../../../utils/text';
 import { PaymentStatusBadge } from '../common/PaymentStatusBadge';
 import { formatPaymentDate } from '../common/paymentText';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface PaymentListProps {
   pages: PaymentPage[];
@@ -43,12 +44,13 @@ export function PaymentList({
   onSelect,
   ...listProps
 }: PaymentListProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const groups = useMemo(() => groupItems(mergePages(pages), getGroupTitle), [pages]);
 
   function renderRow(payment: ListedPayment): ReactElement {
     return (
       <ListRow
-        leading={<Avatar name={payment.beneficiaryName} />}
+        leading={!isNarrow && <Avatar name={payment.beneficiaryName} />}
         title={payment.beneficiaryName}
         subtitle={joinDetails(payment.dateText, payment.reference)}
         trailing={

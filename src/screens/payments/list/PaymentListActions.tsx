@@ -1,28 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { SPACING } from '../../../constants/layout';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { OfflineHint } from '../common/OfflineHint';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface PaymentListActionsProps {
   onNewPayment: () => void;
   onBeneficiaries: () => void;
 }
 
-/** Below this width, the two buttons share a row only without the icon. */
-const MIN_ICON_WINDOW_WIDTH = 350;
-
 export function PaymentListActions({ onNewPayment, onBeneficiaries }: PaymentListActionsProps): ReactElement {
   const isOffline = useIsOffline();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.actions}>
       <View style={styles.buttons}>
         <Button
           label="New payment"
-          icon={width >= MIN_ICON_WINDOW_WIDTH ? 'add' : undefined}
+          icon={isNarrow ? undefined : 'add'}
           isDisabled={isOffline}
           onPress={onNewPayment}
           style={styles.primary}

@@ -14,7 +14,7 @@ import { SubmissionPanel } from './SubmissionPanel';
 import { useSubmission } from './useSubmission';
 
 /** The height of the panel with its keypad, without the bottom inset. */
-const PIN_PANEL_HEIGHT = 332;
+const PIN_PANEL_HEIGHT = 348;
 
 const WARNINGS: Record<PaymentWarning, { title: string; message: string }> = {
   first_payment: {
@@ -40,6 +40,10 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
   const leaveGuard = useLeaveGuard(submission.step === 'sending' || submission.step === 'checking');
   const [bodyHeight, setBodyHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const doesKeypadFit = contentHeight + PIN_PANEL_HEIGHT + insets.bottom <= bodyHeight;
+  const warnings = draft.warnings.map((warning) => (
+    <Notice key={warning} kind="warning" {...WARNINGS[warning]} />
+  ));
 
   return (
     <View
@@ -52,15 +56,15 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
       >
+        {/* Warnings come first when the content may scroll, so that they are never out of view. */}
+        {!doesKeypadFit && warnings}
         <PaymentCard payment={draft} />
-        {draft.warnings.map((warning) => (
-          <Notice key={warning} kind="warning" {...WARNINGS[warning]} />
-        ))}
+        {doesKeypadFit && warnings}
       </ScrollContent>
       <SubmissionPanel
         submission={submission}
         cancellationText={describeCancellation(draft)}
-        doesKeypadFit={contentHeight + PIN_PANEL_HEIGHT + insets.bottom <= bodyHeight}
+        doesKeypadFit={doesKeypadFit}
         onSubmit={submitDraft}
         onEdit={onEdit}
       />
@@ -79,5 +83,5 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  content: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  content: { flexGrow: 0, gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.md },
 });
