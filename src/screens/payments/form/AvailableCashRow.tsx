@@ -50,11 +50,7 @@ export function AvailableCashRow({
           <Divider />
           <MoneyRow {...moneyProps} label="Less reserved" amount={balance?.reservedAmount ?? null} />
           <Divider />
-          <MoneyRow
-            {...moneyProps}
-            label="Less open payments"
-            amount={balance?.openPaymentsAmount ?? null}
-          />
+          <MoneyRow {...moneyProps} label="Less open payments" amount={balance?.openPaymentsAmount ?? null} />
         </View>
       )}
     </View>

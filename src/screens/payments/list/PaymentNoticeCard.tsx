@@ -36,7 +36,7 @@ export function PaymentNoticeCard({ notice, onDismiss }: PaymentNoticeCardProps)
       onAccessibilityEscape={onDismiss}
       style={styles.card}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <IconDisc icon="sparkles-outline" size={64} />
           <AppText role="heading" variant="heading" align="center">
@@ -54,17 +54,17 @@ export function PaymentNoticeCard({ notice, onDismiss }: PaymentNoticeCardProps)
             </View>
           </View>
         ))}
-        <Button label="Dismiss" onPress={onDismiss} style={styles.button} />
       </ScrollView>
+      <Button label="Dismiss" onPress={onDismiss} style={styles.button} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexShrink: 1, backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.md },
   header: { alignItems: 'center', gap: SPACING.lg },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  button: { marginTop: SPACING.sm },
+  button: { margin: SPACING.xl, marginTop: SPACING.md },
 }));
