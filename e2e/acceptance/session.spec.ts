@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { enterPin, openApp, openTab, pressButton, signIn } from '../support/app';
-import { expectHeading } from '../support/auth';
+import { expectHeading, getField } from '../support/auth';
 import { createClient } from '../support/clients';
 import { importPortfolio } from '../support/importPortfolio';
 import { goOffline, goOnline } from '../support/network';
@@ -81,4 +81,19 @@ test('reconnecting enables payments without a tap', async ({ page }) => {
   await goOnline(page);
 
   await expect(page.getByRole('button', { name: 'New payment' })).toBeEnabled();
+});
+
+test('an untouched payment form times out, and is still filled in after PIN entry', async ({ page }) => {
+  await openTab(page, 'Payments');
+  await pressButton(page, 'Dismiss');
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeHidden();
+  await pressButton(page, 'New payment');
+  await getField(page, 'Reference').fill('INV 2291');
+  // Each step lets the balance poll fire.
+  for (let minute = 0; minute < 5; minute += 1) await page.clock.fastForward('01:00');
+
+  await enterPin(page);
+  await openTab(page, 'Payments');
+
+  await expect(getField(page, 'Reference')).toHaveValue('INV 2291');
 });
