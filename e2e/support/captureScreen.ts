@@ -10,12 +10,14 @@ const SMALL_PHONE = { width: 320, height: 640, insets: { top: 24, bottom: 0 } };
 
 const cdpSessionByPage = new WeakMap();
 
-async function emulatePhone(page, { width, height, insets }, colorScheme) {
+async function emulatePhone(page, { width, height, insets }) {
   if (!cdpSessionByPage.has(page)) cdpSessionByPage.set(page, await page.context().newCDPSession(page));
   await cdpSessionByPage.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(ANIMATION_DELAY_MS);
+  // react-native-web misses a colour scheme change that arrives in the same frame as a resize.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
 }
 
 async function listSeriousViolations(page) {
@@ -31,8 +33,10 @@ async function listSeriousViolations(page) {
  */
 export async function captureScreen(page, name) {
   for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+    await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light']) {
-      await emulatePhone(page, phone, colorScheme);
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${phone.width}.png` });
     }
   }
