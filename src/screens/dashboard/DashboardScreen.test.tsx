@@ -5,8 +5,14 @@ import { createDashboard } from '../../../test/dashboardFactories';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderDashboard, renderLoadedDashboard } from '../../../test/renderDashboard';
 
+const FRAME_DURATION_MS = 17;
+
 function pullToRefresh() {
-  return act(async () => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  return act(async () => {
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+    // The store batches query updates until the next frame.
+    await jest.advanceTimersByTimeAsync(FRAME_DURATION_MS);
+  });
 }
 
 describe('loading', () => {
