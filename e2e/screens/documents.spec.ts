@@ -32,7 +32,7 @@ function pressFirstStatement(page) {
 
 test('list', async ({ page }) => {
   await openDocumentsTab(page);
-  await captureState(page, 'documents', 'All categories');
+  await captureState(page, 'documents', 'Any year');
 
   await page.getByRole('heading', { name: 'Advice' }).hover();
   await page.mouse.wheel(0, 5000);

@@ -117,7 +117,7 @@ describe('reading', () => {
   });
 
   it('keeps the session alive while the client reads for 8 minutes', async () => {
-    const { store } = await openViewer();
+    await openViewer();
     const pages = await findPages();
 
     await scrollAfterFourMinutes(pages);

@@ -11,12 +11,15 @@ export function formatFileSize(sizeBytes: number): string {
   return `${(kilobyteCount / BYTES_PER_KILOBYTE).toFixed(1)}\u00A0MB`;
 }
 
-/** Lists the date, portfolio, tax year and size, with null for those that the document lacks. */
-export function listDocumentDetails(document: ClientDocument): (string | null)[] {
+/** Lists the date, portfolio, tax year and size, with null for those that do not apply. */
+export function listDocumentDetails(
+  document: ClientDocument,
+  { hasFileSize = true } = {},
+): (string | null)[] {
   return [
     formatDate(document.issueDate),
     document.portfolioName,
     document.coversTaxYear ? `Tax year ${document.taxYear}` : null,
-    formatFileSize(document.sizeBytes),
+    hasFileSize ? formatFileSize(document.sizeBytes) : null,
   ];
 }

@@ -9,8 +9,10 @@ import type { DocumentFilter } from '../../../types/documentsNavigation';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { CATEGORY_ORDER, DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listYearOptions } from './documentFilters';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { useScaledWidth } from './useScaledWidth';
 import { YearChip } from './YearChip';
+
+const MIN_WIDTH_FOR_FULL_LABEL = 375;
 
 const CATEGORY_OPTIONS = [
   { value: null, label: 'All categories' },
@@ -26,7 +28,7 @@ interface DocumentFilterBarProps {
 
 export function DocumentFilterBar({ documents, filter, onChange }: DocumentFilterBarProps): ReactElement {
   const yearOptions = useMemo(() => listYearOptions(documents), [documents]);
-  const isNarrowScreen = useIsNarrowScreen();
+  const scaledWidth = useScaledWidth();
   const unreadCount = useUnreadDocumentCount();
   const unreadCountText = unreadCount > 0 && String(unreadCount);
 
@@ -34,7 +36,7 @@ export function DocumentFilterBar({ documents, filter, onChange }: DocumentFilte
     <ChipRow>
       <SelectChip
         title="Category"
-        label={isNarrowScreen && filter.category === undefined ? 'All' : undefined}
+        label={scaledWidth < MIN_WIDTH_FOR_FULL_LABEL && filter.category === undefined ? 'All' : undefined}
         options={CATEGORY_OPTIONS}
         value={filter.category ?? null}
         isSelected={filter.category !== undefined}

@@ -9,7 +9,10 @@ import type { ClientDocument } from '../../../services/api/api.generated';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listDocumentDetails } from '../documentDetails';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { useScaledWidth } from './useScaledWidth';
+
+const MIN_WIDTH_FOR_ICON = 360;
+const MIN_WIDTH_FOR_FILE_SIZE = 390;
 
 interface DocumentRowProps {
   document: ClientDocument;
@@ -19,14 +22,14 @@ interface DocumentRowProps {
 
 export function DocumentRow({ document, onPress }: DocumentRowProps): ReactElement {
   const styles = useStyles();
-  const isNarrowScreen = useIsNarrowScreen();
+  const scaledWidth = useScaledWidth();
   const { icon, tone } = DOCUMENT_CATEGORIES[document.category];
-  const details = listDocumentDetails(document);
+  const details = listDocumentDetails(document, { hasFileSize: scaledWidth >= MIN_WIDTH_FOR_FILE_SIZE });
   const isUnread = document.readAt === null;
 
   return (
     <ListRow
-      leading={!isNarrowScreen && <IconDisc icon={icon} tone={tone} />}
+      leading={scaledWidth >= MIN_WIDTH_FOR_ICON && <IconDisc icon={icon} tone={tone} />}
       title={document.title}
       isTitleBold={isUnread}
       subtitle={joinDetails(...details)}
