@@ -24,7 +24,9 @@ export function DocumentRow({ document, onPress }: DocumentRowProps): ReactEleme
   const styles = useStyles();
   const scaledWidth = useScaledWidth();
   const { icon, tone } = DOCUMENT_CATEGORIES[document.category];
-  const details = listDocumentDetails(document, { hasFileSize: scaledWidth >= MIN_WIDTH_FOR_FILE_SIZE });
+  const visibleDetails = listDocumentDetails(document, {
+    hasFileSize: scaledWidth >= MIN_WIDTH_FOR_FILE_SIZE,
+  });
   const isUnread = document.readAt === null;
 
   return (
@@ -32,10 +34,10 @@ export function DocumentRow({ document, onPress }: DocumentRowProps): ReactEleme
       leading={scaledWidth >= MIN_WIDTH_FOR_ICON && <IconDisc icon={icon} tone={tone} />}
       title={document.title}
       isTitleBold={isUnread}
-      subtitle={joinDetails(...details)}
+      subtitle={joinDetails(...visibleDetails)}
       trailing={isUnread && <View style={styles.unreadMark} />}
       hasChevron={!isUnread && onPress !== undefined}
-      accessibilityLabel={joinLabels(document.title, isUnread && 'unread', ...details)}
+      accessibilityLabel={joinLabels(document.title, isUnread && 'unread', ...listDocumentDetails(document))}
       onPress={onPress}
     />
   );
