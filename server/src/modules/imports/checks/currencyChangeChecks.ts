@@ -8,20 +8,19 @@ export const CURRENCY_CHANGE_CHECKS: RowCheck[] = [
     sql: `
       SELECT staged.line, staged.base_currency, format(
         'base_currency changes from %s; send the supplied snapshots from %s to %s again, in the new currency',
-        portfolio.base_currency, kept.first_date, kept.last_date
+        portfolio.base_currency, min(snapshot.date), max(snapshot.date)
       )
       FROM staged_portfolios AS staged
-      JOIN portfolios AS portfolio
-        ON portfolio.external_id = staged.portfolio_id AND portfolio.base_currency <> staged.base_currency
+      JOIN portfolios AS portfolio ON portfolio.external_id = staged.portfolio_id
+      -- OFFSET 0 keeps this as a lookup for the changed portfolios, not a scan of every snapshot.
       CROSS JOIN LATERAL (
-        SELECT min(date) AS first_date, max(date) AS last_date
-        FROM (
-          SELECT date FROM valuation_snapshots WHERE portfolio_id = portfolio.id AND NOT is_derived
-          EXCEPT
-          SELECT date FROM staged_snapshots WHERE portfolio_id = staged.portfolio_id
-        ) AS kept_snapshot
-      ) AS kept
-      WHERE kept.first_date IS NOT NULL`,
+        SELECT date
+        FROM valuation_snapshots
+        WHERE portfolio_id = portfolio.id AND NOT is_derived AND portfolio.base_currency <> staged.base_currency
+        OFFSET 0
+      ) AS snapshot
+      WHERE NOT EXISTS (SELECT FROM staged_snapshots WHERE portfolio_id = staged.portfolio_id AND date = snapshot.date)
+      GROUP BY staged.line, staged.base_currency, portfolio.base_currency`,
   },
   {
     file: 'instruments',

@@ -39,11 +39,16 @@ export async function mergeRows(transaction: Transaction, merge: Merge): Promise
      FROM ${sourceTable} AS source
      WHERE ${isSameKey} AND (${isChanged})`,
   );
+  // Every new row is found before the first is inserted, so the search never rescans a growing table.
   const insert = await transaction.query(
-    `INSERT INTO ${targetTable} (${insertedColumns})
+    `WITH new_rows AS MATERIALIZED (
+       SELECT ${insertedColumns}
+       FROM ${sourceTable} AS source
+       WHERE NOT EXISTS (SELECT FROM ${targetTable} AS target WHERE ${isSameKey})
+     )
+     INSERT INTO ${targetTable} (${insertedColumns})
      SELECT ${insertedColumns}
-     FROM ${sourceTable} AS source
-     WHERE NOT EXISTS (SELECT FROM ${targetTable} AS target WHERE ${isSameKey})
+     FROM new_rows
      ORDER BY ${keyColumns.join(', ')}`,
   );
   const addedCount = insert.rowCount ?? 0;

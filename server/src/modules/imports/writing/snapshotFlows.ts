@@ -5,6 +5,8 @@ import { createTemporaryTable } from '../temporaryTables.js';
 /**
  * Sums the deposits and withdrawals of each snapshot from `first_date` on, for each `portfolio_id` of `scopeSql`.
  * A flow converts at its snapshot's date, as the cash that it changed does, so that it makes no gain or loss.
+ * OFFSET 0 keeps a subquery as an index lookup per portfolio: the statistics can predate every flow, and a
+ * join planned for none would be quadratic.
  */
 function buildFlowTotalsSql(scopeSql: string): string {
   return `
@@ -19,7 +21,13 @@ function buildFlowTotalsSql(scopeSql: string): string {
     flows AS (
       SELECT scope.portfolio_id, snapshot.date, convert_amount(flow.amount, from_per_eur, to_per_eur) AS amount
       FROM scope
-      JOIN transactions AS flow ON flow.portfolio_id = scope.portfolio_id AND flow.booking_date > last_unchanged_date
+      CROSS JOIN LATERAL (
+        SELECT booking_date, amount, currency
+        FROM transactions
+        WHERE portfolio_id = scope.portfolio_id AND booking_date > last_unchanged_date
+          AND type IN ('deposit', 'withdrawal') AND NOT is_cancelled
+        OFFSET 0
+      ) AS flow
       CROSS JOIN LATERAL (
         SELECT date
         FROM valuation_snapshots
@@ -28,13 +36,16 @@ function buildFlowTotalsSql(scopeSql: string): string {
         LIMIT 1
       ) AS snapshot
       LEFT JOIN LATERAL find_cross_rate(flow.currency, scope.base_currency, snapshot.date) ON true
-      WHERE flow.type IN ('deposit', 'withdrawal') AND NOT flow.is_cancelled
       UNION ALL
       -- Gives a total of 0 to a snapshot that has lost all of its flows.
       SELECT scope.portfolio_id, snapshot.date, 0
       FROM scope
-      JOIN valuation_snapshots AS snapshot USING (portfolio_id)
-      WHERE snapshot.date > last_unchanged_date AND snapshot.transaction_flows_base <> 0
+      CROSS JOIN LATERAL (
+        SELECT date
+        FROM valuation_snapshots
+        WHERE portfolio_id = scope.portfolio_id AND date > last_unchanged_date AND transaction_flows_base <> 0
+        OFFSET 0
+      ) AS snapshot
     )
     SELECT portfolio_id, date, complete_total(sum(amount), every(amount IS NOT NULL)) AS amount
     FROM flows

@@ -15,7 +15,7 @@ const SUPPLIED_SNAPSHOTS_SQL = `
     portfolio_id, date, supplied.value_base, false AS is_derived, NULL::local_value[] AS local_values,
     supplied.net_flows_base AS supplied_flows_base,
     CASE WHEN is_repeated_zero THEN stored.net_flows_base ELSE supplied.net_flows_base END AS net_flows_base,
-    NOT is_repeated_zero AS has_new_flows,
+    NOT is_repeated_zero AND stored.transaction_flows_base <> 0 AS needs_rematching,
     NOT is_repeated_zero
       AND portfolio_id IN (SELECT DISTINCT portfolio_id FROM resolved_snapshots WHERE net_flows_base <> 0)
       AS has_final_flows
@@ -47,10 +47,10 @@ async function writeSuppliedSnapshots(transaction: Transaction): Promise<ChangeC
   await createTemporaryTable(transaction, 'supplied_snapshots', SUPPLIED_SNAPSHOTS_SQL);
   // The transactions are matched afresh against new net flows.
   await transaction.query(`
-    UPDATE valuation_snapshots
+    UPDATE valuation_snapshots AS snapshot
     SET transaction_flows_base = 0
-    WHERE transaction_flows_base <> 0
-      AND (portfolio_id, date) IN (SELECT portfolio_id, date FROM supplied_snapshots WHERE has_new_flows)`);
+    FROM supplied_snapshots AS supplied
+    WHERE snapshot.portfolio_id = supplied.portfolio_id AND snapshot.date = supplied.date AND needs_rematching`);
   return mergeRows(transaction, {
     targetTable: 'valuation_snapshots',
     sourceTable: 'supplied_snapshots',
@@ -61,10 +61,11 @@ async function writeSuppliedSnapshots(transaction: Transaction): Promise<ChangeC
 
 async function restoreFinalFlows(transaction: Transaction): Promise<void> {
   await transaction.query(`
-    UPDATE valuation_snapshots
-    SET net_flows_base = supplied_flows_base
-    WHERE transaction_flows_base <> 0 AND net_flows_base <> supplied_flows_base
-      AND (portfolio_id, date) IN (SELECT portfolio_id, date FROM supplied_snapshots WHERE has_final_flows)`);
+    UPDATE valuation_snapshots AS snapshot
+    SET net_flows_base = supplied.net_flows_base
+    FROM recounted_flows
+    JOIN supplied_snapshots AS supplied USING (portfolio_id, date)
+    WHERE snapshot.portfolio_id = supplied.portfolio_id AND snapshot.date = supplied.date AND has_final_flows`);
 }
 
 /** Brings the valuation history up to date, and returns the counts of the snapshots file. */
