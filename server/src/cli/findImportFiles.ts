@@ -22,9 +22,12 @@ function identifyFile(fileName: string): ImportFileName | undefined {
 /** Refuses a data file that it cannot identify, since leaving one out would import half of a night. */
 export async function findImportFiles(directory: string): Promise<Map<ImportFileName, string>> {
   const expectedNames = IMPORT_FILE_NAMES.map((file) => `${file}.csv`).join(', ');
+  const fileNames = await readdir(directory).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`${directory} is not a readable directory (${cause.code}).`, { cause });
+  });
   const pathByFile = new Map<ImportFileName, string>();
 
-  for (const fileName of (await readdir(directory)).filter((name) => !HIDDEN_FILE_PATTERN.test(name)).sort()) {
+  for (const fileName of fileNames.filter((name) => !HIDDEN_FILE_PATTERN.test(name)).sort()) {
     const path = join(directory, fileName);
     const file = identifyFile(fileName);
     if (!file && DATA_FILE_PATTERN.test(fileName)) {

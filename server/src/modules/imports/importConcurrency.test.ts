@@ -12,12 +12,13 @@ const NIGHT_FILES = { portfolios: [{ name: 'Renamed' }, { portfolio_id: 'P2' }],
 const SNAPSHOTS_LOCK_SQL = 'LOCK valuation_snapshots IN SHARE MODE';
 /** The lock that an import on another server instance holds. */
 const IMPORT_LOCK_SQL = `SELECT pg_advisory_xact_lock('imports'::regclass::bigint)`;
+const BLOCKED_CONNECTIONS_SQL = `pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 const startImport = (files, fields = {}) => importFiles(files, { businessDate: THURSDAY, ...fields });
 
 async function countBlockedConnections() {
   const { rowCount } = await pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    `SELECT FROM ${BLOCKED_CONNECTIONS_SQL}`,
   );
   return rowCount;
 }
@@ -60,6 +61,28 @@ describe('during an import', () => {
     const { imports } = await runDuringImports(SNAPSHOTS_LOCK_SQL, startTransfer, () => createPayment(payer));
 
     expect(imports[0].reason.message).toContain('execute or reject it first');
+  });
+});
+
+describe('an import that loses its database connection', () => {
+  async function interruptImport() {
+    await createImportedPayer();
+    const closeConnection = () => pool.query(`SELECT pg_terminate_backend(pid) FROM ${BLOCKED_CONNECTIONS_SQL}`);
+    await runDuringImports(SNAPSHOTS_LOCK_SQL, () => [startImport(NIGHT_FILES)], closeConnection);
+  }
+
+  it('leaves nothing', async () => {
+    await interruptImport();
+
+    expect(await readColumn('positions', 'quantity')).toEqual([]);
+  });
+
+  it('can be repeated', async () => {
+    await interruptImport();
+
+    const report = await startImport(NIGHT_FILES);
+
+    expect(report.status).toBe('applied');
   });
 });
 

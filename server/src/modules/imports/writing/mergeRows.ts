@@ -23,6 +23,10 @@ export async function analyseGrownTable(transaction: Transaction, tableName: str
   if (grownTable.rowCount) await transaction.query(`ANALYZE ${tableName}`);
 }
 
+export function buildChangeConditionSql(columns: string[]): string {
+  return columns.map((name) => `target.${name} IS DISTINCT FROM source.${name}`).join(' OR ');
+}
+
 /**
  * Updates the rows that differ and inserts the new ones. Only imports write these tables, one at a time, so
  * nothing can conflict; ON CONFLICT would lock every unchanged row too.
@@ -30,14 +34,13 @@ export async function analyseGrownTable(transaction: Transaction, tableName: str
 export async function mergeRows(transaction: Transaction, merge: Merge): Promise<ChangeCounts> {
   const { targetTable, sourceTable, keyColumns, valueColumns, insertOnlyColumns = [] } = merge;
   const isSameKey = keyColumns.map((name) => `target.${name} = source.${name}`).join(' AND ');
-  const isChanged = valueColumns.map((name) => `target.${name} IS DISTINCT FROM source.${name}`).join(' OR ');
   const insertedColumns = [...keyColumns, ...valueColumns, ...insertOnlyColumns].join(', ');
 
   const update = await transaction.query(
     `UPDATE ${targetTable} AS target
      SET ${valueColumns.map((name) => `${name} = source.${name}`).join(', ')}
      FROM ${sourceTable} AS source
-     WHERE ${isSameKey} AND (${isChanged})`,
+     WHERE ${isSameKey} AND (${buildChangeConditionSql(valueColumns)})`,
   );
   // Every new row is found before the first is inserted, so the search never rescans a growing table.
   const insert = await transaction.query(
