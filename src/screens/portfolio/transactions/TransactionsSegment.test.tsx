@@ -126,6 +126,17 @@ describe('paging', () => {
 
     expect(await screen.findByText('Shell')).toBeOnTheScreen();
   });
+
+  it('loads a failed page by itself after reconnecting', async () => {
+    stubPages(jest.fn(() => SECOND_PAGE).mockRejectedValueOnce(new Error('stubbed failure')));
+    const { setOffline } = await openTransactions();
+    await screen.findByText('We couldn’t load earlier transactions.');
+    await setOffline(true);
+
+    await setOffline(false);
+
+    expect(await screen.findByText('Shell')).toBeOnTheScreen();
+  });
 });
 
 describe('export', () => {

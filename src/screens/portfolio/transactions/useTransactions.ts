@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { Transaction } from '../../../services/api/api.generated';
 import {
   useListTransactionPagesInfiniteQuery,
@@ -20,7 +18,8 @@ interface TransactionsResult extends QueryResult<Transaction[]> {
 /** Queries transactions page by page, and returns the loaded pages as one list. */
 export function useTransactions(transactionQuery: TransactionQuery): TransactionsResult {
   const query = useListTransactionPagesInfiniteQuery(transactionQuery);
-  const transactions = useMemo(() => query.data?.pages.flatMap(({ items }) => items), [query.data]);
+  // Not memoised: FlashList reports its end once per array, and must report it again after a refetch.
+  const transactions = query.data?.pages.flatMap(({ items }) => items);
 
   return {
     data: transactions,
