@@ -8,7 +8,7 @@ import { Icon } from '../components/common/Icon';
 import { FONTS, TEXT_VARIANTS } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { useUnreadDocumentCount } from '../hooks/useUnreadDocumentCount';
-import type { MainTabParamList } from '../types/mainTabNavigation';
+import type { MainTabParamList, StackRouteName } from '../types/mainTabNavigation';
 import { DashboardNavigator } from './DashboardNavigator';
 import { DocumentsNavigator } from './DocumentsNavigator';
 import { PaymentsNavigator } from './PaymentsNavigator';
@@ -24,7 +24,7 @@ const TABS = {
   ProfileTab: { title: 'Profile', icon: 'person' },
 } as const;
 
-const ROUTES_WITHOUT_TAB_BAR = new Set([
+const ROUTES_WITHOUT_TAB_BAR = new Set<string>([
   'DocumentViewer',
   'PaymentForm',
   'PaymentReview',
@@ -32,7 +32,7 @@ const ROUTES_WITHOUT_TAB_BAR = new Set([
   'BeneficiaryForm',
   'ChangePassword',
   'ChangePin',
-]);
+] satisfies StackRouteName[]);
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
 

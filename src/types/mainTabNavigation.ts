@@ -14,6 +14,11 @@ export type MainTabParamList = {
   ProfileTab: NavigatorScreenParams<ProfileStackParamList> | undefined;
 };
 
+export type StackRouteName = keyof (DashboardStackParamList &
+  DocumentsStackParamList &
+  PaymentsStackParamList &
+  ProfileStackParamList);
+
 /** The props of a screen in a tab's stack, which may also navigate to the other tabs. */
 type TabStackScreenProps<
   ParamList extends ParamListBase,

@@ -17,7 +17,7 @@ interface SearchFieldProps {
   onCancel: () => void;
 }
 
-/** A full-width search bar that a search button reveals. It takes the focus when it mounts. */
+/** A full-width search bar that a search button reveals. It takes the focus when it mounts empty. */
 export function SearchField({ label, value, onChangeText, onCancel }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   return (
@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChangeText, onCancel }: SearchFiel
           value={value}
           onChangeText={onChangeText}
           maxLength={MAX_SEARCH_LENGTH}
-          autoFocus
+          autoFocus={value === ''}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"

@@ -15,9 +15,9 @@ interface CardCellProps {
 export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+    <View style={[styles.cell, isFirst && styles.first, isLast ? styles.last : styles.continued]}>
       {children}
+      {!isLast && <Divider />}
     </View>
   );
 }
@@ -31,5 +31,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  // The list rounds cell offsets, so a cell overlaps the next one to leave no seam.
+  continued: { paddingBottom: 2, marginBottom: -1 },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));

@@ -97,7 +97,13 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xxs,
+  },
   title: { flexShrink: 1 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: SPACING.xxs },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Screen } from '../../components/common/Screen';
 import { Segments } from '../../components/common/Segments';
@@ -39,6 +40,7 @@ export function PortfolioDetailScreen({
   const portfolio = positions?.portfolio ?? dashboard?.portfolios.find(({ id }) => id === portfolioId);
 
   function openHolding(instrumentId: string): void {
+    Keyboard.dismiss();
     navigation.navigate('HoldingDetail', { portfolioId, instrumentId });
   }
 
