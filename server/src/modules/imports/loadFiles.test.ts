@@ -17,7 +17,7 @@ describe('loaded rows', () => {
   it('loads the positions of stored and new instruments from a file of several batches', async () => {
     const rows = Array.from({ length: 500 }, (_value, index) => ({ instrument_id: `I${index}` }));
     await createImportedClient({ instruments: rows.slice(10) });
-    const positions = rows.map((row) => ({ ...row, padding: 'x'.repeat(9_000) }));
+    const positions = rows.map((row) => ({ ...row, padding: '\n'.repeat(500) }));
 
     const { files } = await importFiles({ instruments: rows, positions });
 
