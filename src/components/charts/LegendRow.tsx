@@ -42,12 +42,15 @@ export function LegendRow({ share, currency, isSelected, onPress }: LegendRowPro
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
   },
   selected: { backgroundColor: colors.surfaceMuted },
   swatch: { width: 10, height: 10, borderRadius: 3 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1 },
 }));

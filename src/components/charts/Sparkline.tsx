@@ -48,6 +48,6 @@ export function Sparkline({ points, currency }: SparklineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Moves the caption up to just under the dot, which is at half height.
-  caption: { marginTop: SPACING.md - SPARKLINE_HEIGHT / 2, marginBottom: SPACING.sm },
+  // Moves the caption to just under the dot, which is at half height and 3 points left of center.
+  caption: { marginTop: SPACING.md - SPARKLINE_HEIGHT / 2, marginRight: 6, marginBottom: SPACING.sm },
 });

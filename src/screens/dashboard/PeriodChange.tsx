@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { MoneyText } from '../../components/common/MoneyText';
 import { PercentText } from '../../components/common/PercentText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSpokenMoneyFormatter } from '../../hooks/useSpokenMoneyFormatter';
 import type { PeriodPerformance } from '../../services/api/api.generated';
 import { formatPercent } from '../../utils/numbers';
@@ -21,6 +22,7 @@ export function PeriodChange({
   valueChange,
   currency,
 }: PeriodChangeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const formatAmount = useSpokenMoneyFormatter(currency);
   const accessibilityLabel = joinLabels(
     label,
@@ -29,7 +31,12 @@ export function PeriodChange({
   );
 
   return (
-    <View accessible role="group" aria-label={accessibilityLabel} style={styles.period}>
+    <View
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      style={[styles.period, isLargeText && styles.fullWidth]}
+    >
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -49,6 +56,7 @@ export function PeriodChange({
 }
 
 const styles = StyleSheet.create({
-  // A third of the row, or more when large text needs it, which wraps the row.
+  // A third of the row, or more when a long amount needs it, which wraps the row.
   period: { flexGrow: 1, minWidth: '32%', alignItems: 'center', gap: 1 },
+  fullWidth: { width: '100%' },
 });
