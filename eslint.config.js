@@ -115,6 +115,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
+        { name: 'date-fns', message: 'This bundles every function. Import date-fns/<function>.' },
         { name: '@expo/vector-icons', message: 'This bundles every icon font. Use the Icon component.' },
         {
           name: 'react-native',

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { secondsToMilliseconds } from 'date-fns';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 
 import { api, type NewSession, type SessionState } from '../services/api/api.generated';
 

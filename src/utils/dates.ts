@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 const DATE_PATTERNS = {
   date: 'd MMM yyyy', // 7 Jan 2027

@@ -1,4 +1,7 @@
-import { differenceInDays, eachDayOfInterval, eachMonthOfInterval, eachYearOfInterval } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { formatDate, parseCalendarDate, toCalendarDate } from '../../utils/dates';
