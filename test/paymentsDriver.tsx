@@ -33,7 +33,7 @@ export function stubFieldErrors(route, codeByField, error = {}) {
 }
 
 /** Lets the requests in flight settle, along with the requests and renders that they cause. */
-export async function waitForRequests() {
+async function waitForRequests() {
   await advanceTime(50);
   await advanceTime(50);
 }

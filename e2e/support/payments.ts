@@ -7,7 +7,7 @@ import { createClient } from './clients';
 import { getRelativeDate } from './dates';
 import { importPortfolio } from './importPortfolio';
 
-export const GALLERY = { name: 'Orchard Gallery Ltd', sortCode: '40-12-76', accountNumber: '31926819' };
+const GALLERY = { name: 'Orchard Gallery Ltd', sortCode: '40-12-76', accountNumber: '31926819' };
 
 /** Creates a client who has dismissed the payment notice. By default £500 of their £5,000 is reserved. */
 export async function createPayer(cashAccounts = [{ ledger_balance: '5000', reserved_amount: '500' }]) {

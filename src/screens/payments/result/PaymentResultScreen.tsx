@@ -37,7 +37,7 @@ export function PaymentResultScreen({
       <FocusedStatusBar />
       <HeaderInset />
       {payment ? (
-        <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollContent contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <Animated.View entering={ZoomIn.duration(DURATION_MS.long)}>
               <IconDisc icon="checkmark" tone="positive" size={88} />

@@ -40,7 +40,8 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
   const leaveGuard = useLeaveGuard(submission.step === 'sending' || submission.step === 'checking');
   const [bodyHeight, setBodyHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const doesKeypadFit = contentHeight + PIN_PANEL_HEIGHT + insets.bottom <= bodyHeight;
+  // The keypad may cover the content's bottom padding.
+  const doesKeypadFit = contentHeight - SPACING.md + PIN_PANEL_HEIGHT + insets.bottom <= bodyHeight;
   const warnings = draft.warnings.map((warning) => (
     <Notice key={warning} kind="warning" {...WARNINGS[warning]} />
   ));
@@ -52,7 +53,6 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
       style={styles.body}
     >
       <ScrollContent
-        tabIndex={0}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
       >
