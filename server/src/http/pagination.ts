@@ -1,5 +1,7 @@
 import { createValidationError } from './ApiError.js';
 
+/** The default of the `limit` parameter in openapi.yaml. */
+export const DEFAULT_PAGE_SIZE = 50;
 const KEY_SEPARATOR = '|';
 
 export interface Page<Item> {

@@ -4,11 +4,9 @@ import { ApiError, createValidationError } from '../../http/ApiError.js';
 import type { QueryParameters } from '../../http/apiTypes.js';
 import type { StaffMember } from '../../http/caller.js';
 import { isTimestamp } from '../../http/formats.js';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE, type Page } from '../../http/pagination.js';
 import { findUserId, listAuditEvents, type AuditEvent } from './auditRepository.js';
 import { recordAuditEvent } from './recordAuditEvent.js';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 function isEventId(text: string): boolean {
   return /^\d{1,18}$/.test(text);

@@ -2,7 +2,7 @@ import { getBankDate } from '../../calendar/calendarDates.js';
 import type { ServerContext } from '../../context.js';
 import { runInTransaction } from '../../database/runInTransaction.js';
 import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE, type Page } from '../../http/pagination.js';
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { queueTemporaryCredential } from '../auth/recovery/recoveryService.js';
 import { voidResetRequests } from '../auth/recovery/resetRequestRepository.js';
@@ -16,8 +16,6 @@ import {
   type Client,
 } from './clientRepository.js';
 import { runStaffAction, type ClientRequest } from './runStaffAction.js';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 function isClientNumber(text: string): boolean {
   return /^[\w./-]+$/.test(text);

@@ -2,11 +2,9 @@ import type { ServerContext } from '../../context.js';
 import { runInTransaction } from '../../database/runInTransaction.js';
 import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
 import { isTimestamp, isUuid } from '../../http/formats.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../http/pagination.js';
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { getStaffDocument, recordWithdrawal, selectStaffDocuments } from './staffDocumentRepository.js';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 export function listStaffDocuments(
   { pool, clock }: ServerContext,

@@ -4,14 +4,12 @@ import { runInTransaction } from '../../database/runInTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
 import { isCalendarDate, isTimestamp, isUuid } from '../../http/formats.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../http/pagination.js';
 import { listDraftWarnings } from './drafts/draftRepository.js';
 import { getStoredPayment, listPaymentSummaries, lockPayment } from './paymentRepository.js';
 import { getLastCancellationDate } from './paymentRules.js';
 import { presentPayment, type Payment } from './presentPayment.js';
 import { transitionPayment } from './transitionPayment.js';
-
-export const DEFAULT_PAGE_SIZE = 50;
 
 function isBooleanText(text: string): boolean {
   return text === 'true' || text === 'false';

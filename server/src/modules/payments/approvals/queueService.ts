@@ -3,9 +3,8 @@ import type { ServerContext } from '../../../context.js';
 import { runInTransaction } from '../../../database/runInTransaction.js';
 import type { QueryParameters, Schemas } from '../../../http/apiTypes.js';
 import { isCalendarDate, isTimestamp, isUuid } from '../../../http/formats.js';
-import { createPage, decodeCursor } from '../../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../../http/pagination.js';
 import { recordAuditEvent } from '../../audit/recordAuditEvent.js';
-import { DEFAULT_PAGE_SIZE } from '../paymentService.js';
 import { getFlaggedPayment, listFlaggedPayments } from './approvalRepository.js';
 import { presentStaffPayment, type StaffPayment } from './presentStaffPayment.js';
 
