@@ -38,7 +38,7 @@ export function createApp(context: ServerContext, settings: AppSettings): Expres
 
   // A request body is read only after the caller has been authorised.
   app.use(createAccessControl(context));
-  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }), createUploadParser());
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }), createUploadParser(context.logger));
   app.use(createContractValidator(settings.shouldValidateResponses ?? false));
 
   app.use(createDashboardRouter(context));
