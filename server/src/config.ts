@@ -1,4 +1,5 @@
-import { cleanEnv, EnvError, makeValidator, port, str, url, type ReporterOptions } from 'envalid';
+import { cleanEnv, EnvError, makeValidator, str, url, type ReporterOptions } from 'envalid';
+import ipaddr from 'ipaddr.js';
 
 export interface HttpSettings {
   authRateLimitPerMinute: number;
@@ -15,17 +16,31 @@ export interface ServerConfig extends HttpSettings {
   logLevel: string;
 }
 
-const positiveInteger = makeValidator<number>((text) => {
-  if (!/^[1-9]\d*$/.test(text)) throw new EnvError(`expected a positive integer, received "${text}"`);
-  return Number(text);
-});
+function parseInteger(text: string, min: number, max: number): number {
+  const value = Number(text);
+  if (!/^\d+$/.test(text) || value < min || value > max) {
+    throw new EnvError(`expected an integer from ${min} to ${max}, received "${text}"`);
+  }
+  return value;
+}
+
+/** 0 lets the operating system choose a free port. */
+const port = makeValidator<number>((text) => parseInteger(text, 0, 65_535));
+/** The job worker keeps one connection for LISTEN, so a pool of 1 could serve no request. */
+const poolSize = makeValidator<number>((text) => parseInteger(text, 2, 1_000));
+const rateLimit = makeValidator<number>((text) => parseInteger(text, 1, 1_000_000_000));
+
+function isProxyAddress(text: string): boolean {
+  return ipaddr.isValid(text.replace(/\/\d{1,3}$/, ''));
+}
 
 const trustProxy = makeValidator<number | string>((text) => {
-  // Trusting every proxy would let a caller choose its own address, and so bypass the rate limit.
-  if (text === 'true' || text === 'false') {
+  if (/^\d+$/.test(text)) return Number(text);
+  // This also refuses "true": trusting every proxy would let a caller choose its address and bypass the rate limit.
+  if (!text.split(',').every((entry) => isProxyAddress(entry.trim()))) {
     throw new EnvError(`expected a proxy count or a list of proxy addresses, received "${text}"`);
   }
-  return /^\d+$/.test(text) ? Number(text) : text;
+  return text;
 });
 
 function describeInvalidSetting(name: string, error: Error): string {
@@ -54,11 +69,11 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     omitEmptySettings(environment),
     {
       DATABASE_URL: url(),
-      DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
+      DATABASE_POOL_SIZE: poolSize({ default: 10 }),
       SMTP_URL: url(),
       MAIL_FROM: str(),
       PORT: port({ default: 3000 }),
-      AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 30 }),
+      AUTH_RATE_LIMIT_PER_MINUTE: rateLimit({ default: 30 }),
       TRUST_PROXY: trustProxy<number | string>({ default: 0 }),
       LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
     },

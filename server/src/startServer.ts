@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import { systemClock } from './calendar/clock.js';
 import type { ServerConfig } from './config.js';
@@ -8,6 +9,7 @@ import { createApp } from './createApp.js';
 import { createLogger } from './createLogger.js';
 import { createPool } from './database/createPool.js';
 import { assertMigrationsApplied } from './database/migrations.js';
+import { monitorConnections } from './database/monitorConnections.js';
 import { JOBS } from './jobRegistry.js';
 import { startWorker } from './jobs/worker.js';
 import type { Mailer } from './mail/mailer.js';
@@ -33,6 +35,11 @@ async function closeHttpServer(server: Server): Promise<void> {
   clearInterval(interval);
 }
 
+/** The listeners stay, because Ctrl-C under `npm start` sends SIGINT twice: from the terminal and from npm. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 /** Starts the API and the job worker, and stops both on SIGINT or SIGTERM. */
 export async function startServer(options: ServerOptions): Promise<void> {
   const { config, mailer, createRequestListener = createApp } = options;
@@ -40,6 +47,7 @@ export async function startServer(options: ServerOptions): Promise<void> {
 
   const logger = createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, logger, config.databasePoolSize);
+  void monitorConnections(pool, config.databaseUrl, logger);
   const context: ServerContext = { pool, mailer, clock: systemClock, logger };
   const server = createServer(
     {
@@ -49,17 +57,18 @@ export async function startServer(options: ServerOptions): Promise<void> {
     },
     createRequestListener(context, config),
   );
+  await once(server.listen(config.port), 'listening').catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot listen on PORT=${config.port} (${cause.code}).`, { cause });
+  });
   const worker = await startWorker(context, JOBS);
 
+  // The process exits by itself once the pool is idle. pool.end() would drop the statements still to come: the
+  // outcome of the last job, and the rest of a request whose caller has disconnected.
   async function stopServer(signal: NodeJS.Signals): Promise<void> {
     logger.info({ signal }, 'server stopping');
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
     await Promise.all([closeHttpServer(server), worker.stop()]);
-    await pool.end();
   }
-  process.once('SIGINT', (signal) => void stopServer(signal));
-  process.once('SIGTERM', (signal) => void stopServer(signal));
-
-  await once(server.listen(config.port), 'listening');
-  logger.info({ port: config.port }, 'server listening');
+  void waitForStopSignal().then(stopServer);
+  logger.info({ port: (server.address() as AddressInfo).port }, 'server listening');
 }

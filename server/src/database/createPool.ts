@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 12_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -17,7 +18,9 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = DEFAU
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    allowExitOnIdle: true,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -2,8 +2,11 @@ import pg from 'pg';
 
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
-/** Connection exception, transaction rollback, insufficient resources and operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/**
+ * The classes connection exception, transaction rollback, insufficient resources and operator intervention; a
+ * write to a standby during a failover; and the timeout of an idle transaction.
+ */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 
 const NETWORK_ERROR_CODES = new Set<unknown>([
   'EAI_AGAIN',

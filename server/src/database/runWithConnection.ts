@@ -18,8 +18,16 @@ export async function runWithConnection<Result>(
       { cause },
     );
   });
+  let isConnectionLost = false;
+  // Without a listener, a lost connection is an unhandled 'error' event that ends the process.
+  client.on('error', () => {
+    isConnectionLost = true;
+  });
   try {
     return await operation(client);
+  } catch (cause) {
+    if (!isConnectionLost) throw cause;
+    throw new Error(`Lost the connection to PostgreSQL at ${client.host}:${client.port}.`, { cause });
   } finally {
     await client.end();
   }
