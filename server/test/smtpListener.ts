@@ -32,6 +32,8 @@ export async function startSmtpListener(behavior = 'accept') {
       actionByBehavior[listener.behavior]();
     },
   });
+  // A killed sender resets its connection, which is an 'error' event here.
+  server.on('error', () => {});
   server.server.on('connection', (socket) => sockets.add(socket));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
