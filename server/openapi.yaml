@@ -1023,6 +1023,7 @@ paths:
         content:
           multipart/form-data:
             schema: { $ref: '#/components/schemas/DocumentUpload' }
+            example: { clientNumber: '004217', category: statement, title: December 2026 statement, issueDate: '2027-01-04', portfolioId: P-1001, file: statement.pdf }
       responses:
         '200':
           description: The client already has this file. The reply is the existing document.
@@ -1044,6 +1045,7 @@ paths:
       parameters:
         - name: clientNumber
           in: query
+          description: An unknown number is 404.
           schema: { type: string, maxLength: 64 }
         - name: category
           in: query
@@ -1059,6 +1061,25 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StaffDocumentPage' }
+              example:
+                items:
+                  - id: 7c1e5a90-3b2d-4f68-8a47-d95e0c6b1f23
+                    clientNumber: '004217'
+                    portfolioId: P-1001
+                    category: statement
+                    title: December 2026 statement
+                    issueDate: '2027-01-04'
+                    taxYear: null
+                    fileKey: 9f2c4e7a1b8d3f60c5a9e2d74b1f8c3a6e0d5b92f7c4a1e8d3b60f59c2a7e4d1
+                    sizeBytes: 214380
+                    publishedAt: '2027-01-04T07:30:00Z'
+                    publishedBy: Priya Shah
+                    wasDownloaded: false
+                    firstDownloadedAt: null
+                    readAt: null
+                    withdrawnAt: null
+                    withdrawnBy: null
+                nextCursor: null
         default: { $ref: '#/components/responses/Error' }
 
   /admin/documents/{id}/withdraw:
@@ -2495,26 +2516,27 @@ components:
       additionalProperties: false
       required: [ clientNumber, category, title, issueDate, file ]
       properties:
-        clientNumber: { type: string, minLength: 1, maxLength: 64, examples: [ '004217' ] }
+        clientNumber: { type: string, minLength: 1, maxLength: 64, description: 'With its leading zeros, such as `004217`.', examples: [ '' ] }
         category: { $ref: '#/components/schemas/DocumentCategory' }
         title:
           type: string
           maxLength: 150
           description: Line breaks and repeated spaces become one space.
-          examples: [ December 2026 statement ]
+          examples: [ '' ]
         issueDate:
           $ref: '#/components/schemas/CalendarDate'
-          description: Today or earlier.
+          description: Today or earlier, as `YYYY-MM-DD`.
+          examples: [ '' ]
         portfolioId:
           type: string
           maxLength: 200
           description: The booking system's ID of one of the client's portfolios. Empty means none.
-          examples: [ P-1001 ]
+          examples: [ '' ]
         taxYear:
           type: string
-          maxLength: 7
-          description: The UK tax year that the document covers, as `YYYY/YY`. Empty means none.
-          examples: [ 2025/26 ]
+          maxLength: 20
+          description: The UK tax year that the document covers, such as `2025/26` or `2025-2026`. Empty means none.
+          examples: [ '' ]
         republish:
           type: string
           enum: [ 'false', 'true' ]
