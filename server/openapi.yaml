@@ -871,7 +871,28 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StaffPaymentPage' }
-              example: { items: [], nextCursor: null }
+              example:
+                items:
+                  - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
+                    status: pending_approval
+                    flags: [ first_payment ]
+                    clientNumber: '004217'
+                    clientName: Eleanor Hartley
+                    debitAccount: { accountId: A-1001-GBP, ibanOrAccount: '20004417' }
+                    beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+                    amount: '12500.00'
+                    currency: GBP
+                    debitAmount: '12500.00'
+                    debitCurrency: GBP
+                    isDebitIndicative: false
+                    reference: INV 2291
+                    executionDate: '2027-01-11'
+                    bookedAt: null
+                    rejectReason: null
+                    history:
+                      - { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z', actorType: client, staffName: null }
+                      - { status: pending_approval, occurredAt: '2027-01-11T00:00:00.000Z', actorType: system, staffName: null }
+                nextCursor: null
         default: { $ref: '#/components/responses/Error' }
 
   /admin/payments/{id}:
@@ -892,8 +913,11 @@ paths:
       tags: [ 'Staff: payments' ]
       summary: Record that a pending payment was booked in the booking system
       description: |
-        Needs the role `approver`. The same member of staff may repeat the same request. Anyone else, or other values,
-        get `invalid_transition`, because the payment may have been booked twice.
+        Needs the role `approver`. It cannot be undone. Send `{}` for a payment that you have just booked, and `bookedAt`
+        for one booked before the latest import was extracted. For a converted payment, add the final `debitAmount`.
+
+        The same member of staff may repeat the same request. Anyone else, or other values, get `invalid_transition`,
+        because the payment may have been booked twice.
       security: [ { staffToken: [ approver ] } ]
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody:
@@ -901,7 +925,16 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/PaymentExecution' }
-            example: { bookedAt: '2027-01-11T16:00:00Z' }
+            examples:
+              blank:
+                summary: Booked just now
+                value: {}
+              bookedEarlier:
+                summary: Booked earlier, in summer time
+                value: { bookedAt: '2026-06-11T16:00:00+01:00' }
+              converted:
+                summary: With the final debit of a converted payment
+                value: { debitAmount: '6812.40' }
       responses:
         '200': { $ref: '#/components/responses/StaffPayment' }
         default: { $ref: '#/components/responses/Error' }
@@ -911,7 +944,7 @@ paths:
       operationId: rejectPayment
       tags: [ 'Staff: payments' ]
       summary: Reject a pending payment
-      description: Needs the role `approver`. The same member of staff may repeat the same request.
+      description: Needs the role `approver`. It cannot be undone, and the client reads `reason`. The same member of staff may repeat the same request.
       security: [ { staffToken: [ approver ] } ]
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody:
@@ -919,7 +952,13 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/PaymentRejection' }
-            example: { reason: The beneficiary's bank reports that this account is closed. }
+            examples:
+              blank:
+                summary: Blank form
+                value: { reason: '' }
+              completed:
+                summary: A closed account
+                value: { reason: The beneficiary's bank reports that this account is closed. }
       responses:
         '200': { $ref: '#/components/responses/StaffPayment' }
         default: { $ref: '#/components/responses/Error' }
@@ -936,9 +975,15 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/PaymentNoticeInput' }
-            example:
-              title: Payments have been updated
-              highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
+            examples:
+              blank:
+                summary: Blank form
+                value: { title: '', highlights: [ { icon: '', title: '', description: '' } ] }
+              completed:
+                summary: A notice with one highlight
+                value:
+                  title: Payments have been updated
+                  highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
       responses:
         '201':
           description: Each client sees it once, on opening Payments.
@@ -2370,7 +2415,7 @@ components:
       description: |
         - `first_payment`: the bank has executed no payment from this client to these bank details.
         - `possible_duplicate`: the client submitted the same amount to them within 24 hours of this payment.
-        - `recent_recovery`: a credential was recovered in the 72 hours before submission, or since.
+        - `recent_recovery`: a credential was recovered, or a repeated invitation used, in the 72 hours before submission, or since.
         - `insufficient_funds`: the balance does not cover this payment after the account's payments that are due before it.
         - `account_unavailable`: the debit account has closed or belongs to another client.
         - `client_suspended`: staff have suspended the client.
@@ -2431,11 +2476,11 @@ components:
       properties:
         bookedAt:
           $ref: '#/components/schemas/Timestamp'
-          description: 'When the booking system debited the account; now by default. Error codes: `in_future`, `before_submission`.'
+          description: 'When the booking system debited the account; now by default. Error codes: `in_future`, `before_submission`, `before_execution_date`.'
         debitAmount:
           type: string
           maxLength: 40
-          description: The final debit of a converted payment. Without a conversion, any value but `amount` has the code `conflicting`.
+          description: The final debit of a converted payment. Under half or over twice the indicative one has the code `out_of_range`. Without a conversion, any value but `amount` has the code `conflicting`.
 
     PaymentRejection:
       type: object
