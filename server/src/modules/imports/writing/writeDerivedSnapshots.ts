@@ -3,18 +3,18 @@ import type { Transaction } from '../../../database/runInTransaction.js';
 import { createTemporaryTable } from '../temporaryTables.js';
 import { mergeRows } from './mergeRows.js';
 
-/** The value per currency and rate date of each portfolio whose positions or cash the import loads. */
+/** The portfolios whose positions or cash the import loads. */
+const LOADED_PORTFOLIOS_SQL = `
+  SELECT id FROM position_portfolios
+  UNION
+  SELECT portfolio_id FROM resolved_cash_accounts
+  UNION
+  -- The portfolio that an account is leaving.
+  SELECT account.portfolio_id FROM cash_accounts AS account JOIN resolved_cash_accounts USING (external_id)`;
+
+/** Each loaded portfolio's value per currency and rate date. Cash accounts have not been written yet. */
 const CURRENT_LOCAL_VALUES_SQL = `
-  WITH loaded AS (
-    SELECT id FROM position_portfolios
-    UNION
-    SELECT portfolio_id FROM resolved_cash_accounts
-    UNION
-    -- The portfolio that an account is leaving.
-    SELECT account.portfolio_id FROM cash_accounts AS account JOIN resolved_cash_accounts USING (external_id)
-  ),
-  -- Cash accounts have not been written yet.
-  accounts AS (
+  WITH accounts AS (
     SELECT portfolio_id, currency, business_date, imported_balance, closed_date FROM resolved_cash_accounts
     UNION ALL
     SELECT portfolio_id, currency, business_date, imported_balance, closed_date
@@ -24,15 +24,18 @@ const CURRENT_LOCAL_VALUES_SQL = `
   amounts (portfolio_id, currency, rate_date, amount) AS (
     SELECT portfolio_id, currency, price_date, value_local
     FROM position_details
-    WHERE portfolio_id IN (SELECT id FROM loaded)
+    WHERE portfolio_id IN (SELECT id FROM loaded_portfolios)
     UNION ALL
     SELECT portfolio_id, currency, accounts.business_date, imported_balance
     FROM accounts, current_import
-    WHERE portfolio_id IN (SELECT id FROM loaded)
+    WHERE portfolio_id IN (SELECT id FROM loaded_portfolios)
       AND (closed_date IS NULL OR closed_date > current_import.business_date)
     UNION ALL
     -- Gives a value of 0 to a portfolio that holds nothing.
-    SELECT id, base_currency, business_date, 0 FROM loaded JOIN portfolios USING (id) CROSS JOIN current_import
+    SELECT id, base_currency, business_date, 0
+    FROM loaded_portfolios
+    JOIN portfolios USING (id)
+    CROSS JOIN current_import
   )
   SELECT portfolio_id, (SELECT business_date FROM current_import) AS date, currency, rate_date, sum(amount) AS amount
   FROM amounts
@@ -101,6 +104,7 @@ export async function revalueDerivedSnapshots(transaction: Transaction, firstCha
 
 /** Writes the business date's snapshots, and leaves them in `derived_snapshots`. */
 export async function writeDerivedSnapshots(transaction: Transaction): Promise<void> {
+  await createTemporaryTable(transaction, 'loaded_portfolios', LOADED_PORTFOLIOS_SQL);
   await createTemporaryTable(transaction, 'current_local_values', CURRENT_LOCAL_VALUES_SQL);
   await writeValuation(transaction, 'current_local_values', 'derived_snapshots');
 }
