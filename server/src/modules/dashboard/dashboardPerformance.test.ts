@@ -24,6 +24,15 @@ describe('GET /dashboard performance', () => {
     expect((await getPerformance(client)).day).toEqual({ valueChange: '1.00', returnPercent: '1.00' });
   });
 
+  it("keeps Friday's move when an emptied portfolio closes at the weekend", async () => {
+    clock.setTime('2027-01-11T08:00:00Z');
+    const { client, portfolio } = await createInvestor();
+    await createSnapshots(portfolio, { '2027-01-07': '100', '2027-01-08': '101' });
+    await createSnapshots(await createPortfolio(client, { closedDate: '2027-01-09' }), { '2027-01-07': '0' });
+
+    expect((await getPerformance(client)).day).toEqual({ valueChange: '1.00', returnPercent: '1.00' });
+  });
+
   it('compares the two latest snapshots even when they are over a year old', async () => {
     const { client, portfolio } = await createInvestor();
     await createSnapshots(portfolio, { '2025-03-03': '90', '2025-03-04': '100', '2025-03-05': '98' });

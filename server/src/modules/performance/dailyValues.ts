@@ -45,7 +45,7 @@ export function convertDailyValues(
 /** Ends `days` at zero on `closedDate`. The remaining value is an outflow, so the closure is not a loss. */
 export function closeDailyValues(days: DailyValue[], closedDate: CalendarDate): DailyValue[] {
   const lastDay = days.at(-1);
-  if (!lastDay) return days;
+  if (!lastDay || lastDay.value === 0n) return days;
   const isClosedOnLastDay = lastDay.date === closedDate;
   const openDays = isClosedOnLastDay ? days.slice(0, -1) : days;
   const bookedFlow = isClosedOnLastDay ? lastDay.netFlow : 0n;

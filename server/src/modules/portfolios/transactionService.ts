@@ -7,13 +7,12 @@ import { runInReadOnlyTransaction } from '../../database/runInTransaction.js';
 import { createValidationError } from '../../http/ApiError.js';
 import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
 import { isCalendarDate, isUuid } from '../../http/formats.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../http/pagination.js';
 import { roundMoney } from '../../money/rounding.js';
 import { createPortfolioNotFoundError, type ReportScope } from '../reports/reportScope.js';
 import { formatCsvHeader, formatCsvRows } from './transactionCsv.js';
 import { hasOpenPortfolio, listTransactionRows, type TransactionFilters } from './transactionRepository.js';
 
-const DEFAULT_PAGE_SIZE = 50;
 const EXPORT_PAGE_SIZE = 1000;
 
 function assertDateRangeOrdered({ from, to }: TransactionFilters): void {
@@ -32,8 +31,9 @@ export async function listTransactions(
   assertDateRangeOrdered(filters);
   const keys = decodeCursor(cursor, [isCalendarDate, isUuid]);
   const rows = await listTransactionRows(database, scope, filters, keys, limit + 1);
-  if (rows.length === 0 && !(await hasOpenPortfolio(database, scope)))
+  if (rows.length === 0 && !(await hasOpenPortfolio(database, scope))) {
     throw createPortfolioNotFoundError(scope);
+  }
   const items = rows.map((row) => ({ ...row, amount: roundMoney(row.amount, row.currency) }));
   return createPage(items, limit, ({ tradeDate, id }) => [tradeDate, id]);
 }
