@@ -11,9 +11,10 @@ export async function getProfile(
   { pool, clock }: ServerContext,
   session: ClientSession,
 ): Promise<Schemas['Profile']> {
+  const today = getBankDate(clock.now());
   const [row, availableCurrencies, paymentNotice] = await Promise.all([
     getProfileRow(pool, session),
-    listReportingCurrencies(pool),
+    listReportingCurrencies(pool, session.userId, today),
     findUnseenPaymentNotice(pool, session.userId),
   ]);
   return {
@@ -22,7 +23,7 @@ export async function getProfile(
     settings: { reportingCurrency: row.reportingCurrency },
     availableCurrencies,
     previousSignInAt: row.previousSignInAt?.toISOString() ?? null,
-    currentDate: getBankDate(clock.now()),
+    currentDate: today,
     paymentNotice,
   };
 }
@@ -32,9 +33,10 @@ export async function updateSettings(
   session: ClientSession,
   { reportingCurrency }: Schemas['Settings'],
 ): Promise<Schemas['Profile']> {
-  const availableCurrencies = await listReportingCurrencies(context.pool);
+  const today = getBankDate(context.clock.now());
+  const availableCurrencies = await listReportingCurrencies(context.pool, session.userId, today);
   if (!availableCurrencies.includes(reportingCurrency)) {
-    const message = `reportingCurrency=${reportingCurrency} has no current exchange rate`;
+    const message = `reportingCurrency=${reportingCurrency} lacks an exchange rate that this client needs`;
     throw createValidationError([{ field: 'reportingCurrency', code: 'unsupported_currency', message }]);
   }
   await updateReportingCurrency(context.pool, session.userId, reportingCurrency);
