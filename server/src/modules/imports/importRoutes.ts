@@ -3,11 +3,10 @@ import { Router } from 'express';
 import type { ServerContext } from '../../context.js';
 import type { Handler } from '../../http/apiTypes.js';
 import { getStaffMember } from '../../http/caller.js';
+import { DEFAULT_PAGE_SIZE } from '../../http/pagination.js';
 import { findUploadedFile } from '../../http/uploads.js';
 import { listImports, runImport } from './importService.js';
 import { IMPORT_FILE_NAMES, type ImportRequest } from './importTypes.js';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 export function createImportRouter(context: ServerContext): Router {
   let lastTask: Promise<unknown> = Promise.resolve();

@@ -105,6 +105,14 @@ describe.each([
     expect(events).toEqual([`004217 ${subject}.unassigned`, `005555 ${subject}.assigned`]);
   });
 
+  it('names the date of a scheduled payment that prevents it', async () => {
+    await createPayment(await createBothOwners(), { executionDate: '2027-02-01' });
+
+    const { body } = await postImport(transferFiles, { force: true });
+
+    expect(body.rowErrors).toMatchObject([{ message: expect.stringContaining('due on 2027-02-01') }]);
+  });
+
   it('is refused while a payment is open, even with force', async () => {
     await createPayment(await createBothOwners());
 
