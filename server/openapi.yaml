@@ -2646,10 +2646,12 @@ components:
       properties:
         businessDate:
           $ref: '#/components/schemas/CalendarDate'
-          description: The day whose closing positions and balances the files hold.
+          description: The day whose closing positions and balances the files hold, such as `2027-01-07`.
+          examples: [ '' ]
         extractedAt:
           $ref: '#/components/schemas/Timestamp'
-          description: When the booking system wrote the files. Payments booked later are deducted from their balances.
+          description: When the booking system wrote the files, such as `2027-01-07T18:00:00Z`. Payments booked later are deducted from their balances.
+          examples: [ '' ]
         dryRun:
           type: string
           enum: [ 'false', 'true' ]
