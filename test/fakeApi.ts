@@ -1,4 +1,5 @@
 import axios, { AxiosError, CanceledError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { Platform } from 'react-native';
 
 import type { ErrorResponse } from '../src/services/api/api.generated';
 
@@ -34,8 +35,21 @@ function createResponse(config: InternalAxiosRequestConfig, status: number, body
   return { config, data, status, statusText: '', headers: {} };
 }
 
+/** React Native's XMLHttpRequest holds the native error's message as its response text. */
+function createNetworkError(config: InternalAxiosRequestConfig, nativeMessage: string) {
+  const request = { responseType: '', responseText: nativeMessage };
+  return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, request);
+}
+
+/** Android's networking module sets its timeout flag for a socket timeout, but not for a call timeout. */
+function createTimeoutError(config: InternalAxiosRequestConfig) {
+  return Platform.OS === 'android'
+    ? createNetworkError(config, 'timeout')
+    : new AxiosError('timeout', AxiosError.ETIMEDOUT, config);
+}
+
 axios.defaults.adapter = async (config) => {
-  if (!isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  if (!isReachable) throw createNetworkError(config, 'Unable to resolve host');
 
   const request: FakeRequest = {
     route: `${config.method?.toUpperCase()} ${config.url}`,
@@ -68,16 +82,12 @@ export const fakeApi = {
   },
 
   stubTimeout(route: Route) {
-    addStub(route, (_request, config) =>
-      Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT, config)),
-    );
+    addStub(route, (_request, config) => Promise.reject(createTimeoutError(config)));
   },
 
   /** Loses the connection during the request. */
   stubNetworkFailure(route: Route) {
-    addStub(route, (_request, config) =>
-      Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
-    );
+    addStub(route, (_request, config) => Promise.reject(createNetworkError(config, 'Connection reset')));
   },
 
   /** Leaves the request unanswered until it is aborted. */

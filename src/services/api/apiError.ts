@@ -35,12 +35,18 @@ function parseErrorResponse(response: AxiosResponse): ApiError {
   return { code: status === TOO_MANY_REQUESTS_STATUS ? 'rate_limited' : 'internal_error', status };
 }
 
+function isTimeout({ code, request }: AxiosError): boolean {
+  if (code === AxiosError.ETIMEDOUT) return true;
+  // Android reports OkHttp's call timeout as a network error, with the exception's message as the response text.
+  return request?.responseType === '' && request.responseText === 'timeout';
+}
+
 /** Normalizes an error from axios or RTK Query. */
 export function toApiError(error: unknown): ApiError {
   if (isCancel(error)) return { code: 'cancelled' };
   if (isAxiosError(error)) {
     if (error.response) return parseErrorResponse(error.response);
-    return { code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' };
+    return { code: isTimeout(error) ? 'timeout' : 'offline' };
   }
   if (hasProperty(error, 'name') && error.name === 'AbortError') return { code: 'cancelled' };
   return isApiError(error) ? error : { code: 'internal_error' };
