@@ -4,7 +4,7 @@ import type { PdfViewAdapter } from './pdfView';
 import type { KeyValueStorage } from './storage';
 
 export interface ScreenPrivacyAdapter {
-  /** Hides the app's content from the app switcher for as long as the app runs. */
+  /** Hides the app's content from the app switcher. The app calls it each time it mounts. */
   enableProtection: () => Promise<void>;
 }
 
