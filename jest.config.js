@@ -19,7 +19,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
