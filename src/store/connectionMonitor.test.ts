@@ -28,7 +28,7 @@ it('points the reachability probe at the API', async () => {
   await store.dispatch(initializeConnection());
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${TEST_API_URL}/health` }),
+    expect.objectContaining({ reachabilityUrl: `${TEST_API_URL}/health`, useNativeReachability: false }),
   );
 });
 

@@ -36,6 +36,8 @@ export function initializeConnection(): AppThunk<Promise<void>> {
       reachabilityUrl: httpClient.getUri({ url: HEALTH_PATH }),
       reachabilityMethod: 'HEAD',
       reachabilityTest: () => Promise.resolve(true),
+      // Android would otherwise report the result of its own probe, which a network may block.
+      useNativeReachability: false,
     });
     dispatch(applyNetworkState(await NetInfo.fetch()));
   };
