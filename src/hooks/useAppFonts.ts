@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 import interMedium from '../../assets/fonts/Inter-Medium.ttf';
@@ -9,6 +10,7 @@ import { FONTS } from '../constants/typography';
 /** Loads the fonts and returns whether loading has ended. After a failure, text uses the system font. */
 export function useAppFonts(): boolean {
   const [isLoaded, error] = useFonts({
+    ...Ionicons.font,
     [FONTS.regular]: interRegular,
     [FONTS.medium]: interMedium,
     [FONTS.semibold]: interSemiBold,
