@@ -57,6 +57,29 @@ it('keeps the cache when a 401 follows the absolute timeout', async () => {
   expect(store.getState().offlineCache.dashboard?.data).toEqual({ totalValue: '100.00' });
 });
 
+it.each([
+  ['password_change_required', 'password', 'credential_changed'],
+  ['pin_change_required', 'pin', 'credential_changed'],
+  ['active', 'password', null],
+])(
+  'in the state %s, answers a demand for the current %s with the notice %s',
+  async (sessionState, kind, expectedNotice) => {
+    const store = createTestStore();
+    store.dispatch(
+      sessionStarted({ ...createNewSession(sessionState), externalId: 'ehartley', signedInAt: Date.now() }),
+    );
+    fakeApi.stubResponse('POST /auth/sign-out');
+    fakeApi.stubError('POST /auth/change-credential', 422, {
+      code: 'validation_failed',
+      fieldErrors: [{ field: 'currentCredential', code: 'required' }],
+    });
+
+    await store.dispatch(api.endpoints.changeCredential.initiate({ kind, newCredential: '583920' }));
+
+    expect(store.getState().session.notice).toBe(expectedNotice);
+  },
+);
+
 it('does not count a timeout as offline', async () => {
   const store = createTestStore();
   fakeApi.stubTimeout(DASHBOARD);

@@ -2,14 +2,21 @@ import { CanceledError, type AxiosError, type AxiosInstance, type InternalAxiosR
 
 import { toApiError, type ApiError } from '../services/api/apiError';
 import { enforceTimeouts } from './activityThunks';
+import { signOut } from './authThunks';
 import { connectionLost } from './deviceStatusSlice';
-import { hasFinishedSignIn, sessionEnded, sessionExpired, sessionStateReported } from './sessionSlice';
+import {
+  hasFinishedSignIn,
+  isChangeForced,
+  sessionEnded,
+  sessionExpired,
+  sessionStateReported,
+} from './sessionSlice';
 import type { AppStore, AppThunk } from './storeTypes';
 
 const PUBLIC_PATHS = new Set(['/health', '/auth/sign-in', '/auth/recover']);
 
 /** Applies a failure to the session and the connection. The caller of the request shows its message. */
-function handleApiError({ code, lockoutKind = 'password' }: ApiError): AppThunk {
+function handleApiError({ code, fieldErrors = [], lockoutKind = 'password' }: ApiError): AppThunk {
   return (dispatch, getState) => {
     switch (code) {
       case 'offline':
@@ -25,6 +32,15 @@ function handleApiError({ code, lockoutKind = 'password' }: ApiError): AppThunk 
       case 'password_change_required':
       case 'pin_change_required':
         dispatch(sessionStateReported(code));
+        break;
+      case 'validation_failed':
+        // A forced change needs no current credential, unless an attempt whose response was lost completed it.
+        if (
+          isChangeForced(getState().session) &&
+          fieldErrors.some(({ field }) => field === 'currentCredential')
+        ) {
+          dispatch(signOut('credential_changed'));
+        }
         break;
       case 'account_locked':
         dispatch(sessionEnded(`${lockoutKind}_lockout`));

@@ -7,6 +7,7 @@ import { api, type NewSession, type SessionState } from '../services/api/api.gen
 export type SignInNotice =
   | 'expired'
   | 'revoked'
+  | 'credential_changed'
   | 'password_lockout'
   | 'pin_lockout'
   | 'offline_lockout'
@@ -61,7 +62,8 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted({ pinReason }, { payload }: PayloadAction<SessionStart>) {
+    sessionStarted({ externalId, pinReason }, { payload }: PayloadAction<SessionStart>) {
+      const isSameClient = externalId.toLowerCase() === payload.externalId.toLowerCase();
       return {
         ...initialState,
         status: payload.sessionState,
@@ -70,7 +72,7 @@ export const sessionSlice = createSlice({
         expiresAt: payload.signedInAt + secondsToMilliseconds(payload.expiresInSeconds),
         idleTimeoutMs: secondsToMilliseconds(payload.idleTimeoutSeconds),
         lastActivityAt: payload.signedInAt,
-        pinReason: pinReason === 'recovery' ? 'recovery' : 'sign_in',
+        pinReason: isSameClient && pinReason === 'recovery' ? 'recovery' : 'sign_in',
       };
     },
     /** The server refused a request because its session is in another state. */
@@ -139,6 +141,10 @@ export const sessionSlice = createSlice({
 
 export function hasFinishedSignIn({ status }: Session): boolean {
   return status === 'active' || status === 'idle';
+}
+
+export function isChangeForced({ status }: Session): boolean {
+  return status === 'password_change_required' || status === 'pin_change_required';
 }
 
 export const {

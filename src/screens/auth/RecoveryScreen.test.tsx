@@ -80,6 +80,14 @@ it('asks for the temporary PIN after the next password', async () => {
   expect(screen.getByText('Use the temporary PIN from the e-mail')).toBeOnTheScreen();
 });
 
+it('does not ask another client for the temporary PIN', async () => {
+  await requestTemporaryPin();
+
+  await submitSignIn('rmehta');
+
+  expect(screen.getByText('One more step to sign in')).toBeOnTheScreen();
+});
+
 it.each([
   ['password', 'PIN', /A temporary PIN won’t unlock your account/],
   ['pin', 'Password', /your PIN stays the same/],

@@ -13,6 +13,11 @@ const RECOVERY_REQUESTED: NoticeContent = {
 const NOTICES: Record<SignInNotice, NoticeContent> = {
   expired: { kind: 'info', message: 'Your session has timed out. Please sign in again.' },
   revoked: { kind: 'info', message: 'You were signed out for your security. Please sign in again.' },
+  credential_changed: {
+    kind: 'success',
+    title: 'Your change was already saved.',
+    message: 'Sign in with the password or PIN that you chose before the interruption.',
+  },
   password_lockout: {
     kind: 'error',
     title: 'Your account is locked.',
