@@ -55,6 +55,17 @@ const restrictedSyntax = [
       'MemberExpression[property.name=/^(map|filter|reduce|find|some|every|flatMap|forEach|take|drop|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
     message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
   },
+  {
+    selector:
+      'ObjectExpression:has(> Property[key.name="flexGrow"][value.value>0]) > Property[key.name="flexShrink"][value.value>0]',
+    message:
+      'Yoga gives a sole child that grows and shrinks a basis of 0, so its row never wraps. Use maxWidth.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView|Svg)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'This component ignores aria-label on iOS and Android. Use accessibilityLabel.',
+  },
 ];
 
 const colorLiteralSyntax = {

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.lg,
   },
   // The negative margin cancels the rows' padding, which aligns their text with the card's other content.
-  legend: { flexGrow: 1, flexShrink: 1, marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
+  legend: { flexGrow: 1, marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
 });

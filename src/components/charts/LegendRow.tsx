@@ -52,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.surfaceMuted },
   swatch: { width: 10, height: 10, borderRadius: 3 },
-  label: { flexGrow: 1 },
+  // With `flexGrow`, Yoga would measure the legend as wide as the card, and always move it below the donut.
+  label: { marginRight: 'auto' },
 }));

@@ -67,7 +67,7 @@ export function PinInput({ variant, onSubmit, error, isDisabled = false }: PinIn
         <PinDots digitCount={pin.length} color={color} />
       </Animated.View>
       <View style={[styles.status, styles[variant]]}>
-        {isSubmitting && <ActivityIndicator color={colors[color]} aria-label="Checking" />}
+        {isSubmitting && <ActivityIndicator color={colors[color]} accessible accessibilityLabel="Checking" />}
         {visibleError ? (
           <AppText
             role="alert"

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   first: { paddingTop: 0 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

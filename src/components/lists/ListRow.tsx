@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  texts: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xxs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -42,7 +42,7 @@ export function ValuationCard({ history, Readout, isLoading, footer }: Valuation
       )}
       {isLoading && (
         <View style={styles.overlay}>
-          <ActivityIndicator color={colors.primary} aria-label="Loading the period" />
+          <ActivityIndicator color={colors.primary} accessible accessibilityLabel="Loading the period" />
         </View>
       )}
       {footer}

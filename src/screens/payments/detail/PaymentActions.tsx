@@ -68,5 +68,5 @@ export function PaymentActions({ payment, onPayAgain }: PaymentActionsProps): Re
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

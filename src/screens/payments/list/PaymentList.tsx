@@ -71,7 +71,9 @@ export function PaymentList({
       groups={groups}
       renderRow={renderRow}
       ListFooterComponent={
-        isLoadingMore ? <ActivityIndicator aria-label="Loading more" style={styles.spinner} /> : null
+        isLoadingMore ? (
+          <ActivityIndicator accessible accessibilityLabel="Loading more" style={styles.spinner} />
+        ) : null
       }
     />
   );

@@ -51,7 +51,13 @@ export function SubmissionPanel({
             : 'This is taking longer than usual. Please don’t pay again.'
         }
       >
-        <ActivityIndicator size="large" color={colors.primary} aria-label="Checking" style={styles.spinner} />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessible
+          accessibilityLabel="Checking"
+          style={styles.spinner}
+        />
       </ReviewPanel>
     );
   }
