@@ -2,6 +2,7 @@ import { InvalidArgumentError } from 'commander';
 
 import type { Schemas } from '../http/apiTypes.js';
 import { isUuid } from '../http/formats.js';
+import { normalizeLine } from '../text/pastedText.js';
 
 type StaffRole = Schemas['StaffRole'];
 
@@ -10,7 +11,7 @@ export const MAX_LIFETIME_DAYS = 365;
 const MAX_NAME_LENGTH = 100;
 
 export function parseStaffName(text: string): string {
-  const name = text.trim().replaceAll(/\s+/g, ' ');
+  const name = normalizeLine(text);
   if (name === '' || name.length > MAX_NAME_LENGTH) {
     throw new InvalidArgumentError(`Expected 1 to ${MAX_NAME_LENGTH} characters.`);
   }

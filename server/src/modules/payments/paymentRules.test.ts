@@ -27,6 +27,10 @@ describe('normalizeReference', () => {
     expect(normalizeReference(' INV 2291\n')).toBe('INV 2291');
   });
 
+  it.each(['INV–22', 'INV\u201122', '\u202AINV-\u200B22\u202C'])('reads the pasted %j as INV-22', (reference) => {
+    expect(normalizeReference(reference)).toBe('INV-22');
+  });
+
   it('straightens a curly apostrophe', () => {
     expect(normalizeReference('ST CEDD’S')).toBe("ST CEDD'S");
   });

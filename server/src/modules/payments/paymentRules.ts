@@ -6,6 +6,7 @@ import { ApiError, type FieldError } from '../../http/ApiError.js';
 import type { Schemas } from '../../http/apiTypes.js';
 import { isCalendarDate } from '../../http/formats.js';
 import { getDecimalPlaces } from '../../money/currencies.js';
+import { removeInvisibleCharacters } from '../../text/pastedText.js';
 import { createFieldErrors } from './fieldErrors.js';
 
 const DRAFT_LIFETIME_MINUTES = 30;
@@ -18,7 +19,7 @@ export type PaymentStatus = Schemas['PaymentStatus'];
 
 export function checkAmount(field: string, amount: string, currency: string): FieldError[] {
   if (!AMOUNT_PATTERN.test(amount)) {
-    return createFieldErrors(field, 'invalid', `"${amount}" is not a decimal of at most 15 integer digits`);
+    return createFieldErrors(field, 'invalid', `"${amount}" is not a plain decimal such as 8000.50, of at most 15 integer digits`);
   }
   if (new Big(amount).lte(0)) return createFieldErrors(field, 'not_positive', `${amount} is not above zero`);
   const [, decimals = ''] = amount.split('.');
@@ -29,7 +30,7 @@ export function checkAmount(field: string, amount: string, currency: string): Fi
 }
 
 export function normalizeReference(reference: string): string {
-  return reference.replaceAll(/[‘’]/g, "'").replaceAll(/\p{Space_Separator}/gu, ' ').trim();
+  return removeInvisibleCharacters(reference).replaceAll(/[‘’]/g, "'").replaceAll(/\p{Dash_Punctuation}/gu, '-').replaceAll(/\p{Space_Separator}/gu, ' ').trim();
 }
 
 export function checkReference(reference: string): FieldError[] {

@@ -19,6 +19,14 @@ describe('normalizeBeneficiary', () => {
     expect(normalizeBeneficiary({ name: 'A', iban }).iban).toBe('GB29NWBK60161331926819');
   });
 
+  it.each(['BIC: BOMLAEAD', 'swift bomlaead', 'SWIFT/BIC code: BOML AE AD'])('reads the BIC %j', (bic) => {
+    expect(normalizeBeneficiary({ name: 'A', bic }).bic).toBe('BOMLAEAD');
+  });
+
+  it('keeps a BIC that starts with the letters BIC', () => {
+    expect(normalizeBeneficiary({ name: 'A', bic: 'BICS PA PA' }).bic).toBe('BICSPAPA');
+  });
+
   it('treats a blank BIC as absent', () => {
     expect(normalizeBeneficiary({ name: 'A', bic: ' ' }).bic).toBeNull();
   });

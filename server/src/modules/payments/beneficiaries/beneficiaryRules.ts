@@ -2,18 +2,16 @@ import { isSEPACountry, isValidBIC, validateIBAN, ValidationErrorsIBAN } from 'i
 
 import type { FieldError } from '../../../http/ApiError.js';
 import type { Schemas } from '../../../http/apiTypes.js';
+import { normalizeLine } from '../../../text/pastedText.js';
 import { createFieldErrors } from '../fieldErrors.js';
 
 const MAX_NAME_LENGTH = 70;
 const SORT_CODE_LENGTH = 6;
 const ACCOUNT_NUMBER_LENGTH = 8;
+/** Needs a separator after each word, because a real BIC can start with "BIC". */
+const BIC_LABEL_PATTERN = /^\W*(?:(?:BIC|SWIFT|code)\W+)+/i;
 
 export type BeneficiaryDetails = Schemas['BeneficiaryDetails'];
-
-/** Removes direction controls too: pasted text carries them, and they can reorder what an approver reads. */
-function normalizeName(name: string): string {
-  return name.normalize('NFC').replaceAll(/\p{Bidi_Control}/gu, '').replaceAll(/\s+/g, ' ').trim();
-}
 
 function normalizeBankCode(text: string | null | undefined): string | null {
   return text?.replaceAll(/[^\p{L}\p{N}]/gu, '').toUpperCase() || null;
@@ -21,12 +19,13 @@ function normalizeBankCode(text: string | null | undefined): string | null {
 
 export function normalizeBeneficiary(input: Schemas['BeneficiaryInput']): BeneficiaryDetails {
   return {
-    name: normalizeName(input.name),
+    name: normalizeLine(input.name),
     sortCode: normalizeBankCode(input.sortCode),
     accountNumber: normalizeBankCode(input.accountNumber),
     // The printed form of an IBAN starts with the word itself.
     iban: normalizeBankCode(input.iban)?.replace(/^IBAN/, '') || null,
-    bic: normalizeBankCode(input.bic),
+    // With its label, an 8-character BIC would pass as another bank's of 11.
+    bic: normalizeBankCode(input.bic?.replace(BIC_LABEL_PATTERN, '')),
   };
 }
 
