@@ -16,11 +16,14 @@ export interface FlaggedPayment extends StoredPayment {
 /** Only an executed payment counts. Otherwise a small scheduled payment would hide the flag of a large one. */
 const IS_FIRST_PAYMENT = `NOT EXISTS (${OTHER_PAYMENTS_TO_DESTINATION} AND other.status = 'executed')`;
 
-/** Counts from submission, so that scheduling a payment four days ahead does not hide the flag. */
+/**
+ * Counts from submission, so that scheduling a payment four days ahead does not hide the flag. Any invitation
+ * but the first replaces the password just as a recovery does.
+ */
 const HAS_RECENT_RECOVERY = `EXISTS (
   SELECT FROM credential_reset_requests AS recovery
   WHERE recovery.user_id = payment.user_id
-    AND NOT recovery.is_invitation
+    AND (NOT recovery.is_invitation OR recovery.requested_at > client.created_at)
     AND recovery.used_at > payment.submitted_at - interval '72 hours'
 )`;
 

@@ -90,6 +90,17 @@ describe('the flags of a queued payment', () => {
     expect(await listQueueFlags()).toEqual([expectedFlags]);
   });
 
+  it.each([
+    ['the first invitation', '2027-01-06T09:00Z', []],
+    ['a later invitation', '2027-01-07T09:00Z', ['recent_recovery']],
+  ])('after the use of %s, sent at %s, are %j', async (_description, requestedAt, expectedFlags) => {
+    const { client } = await createUnflaggedPayment();
+    await pool.query(`UPDATE users SET created_at = '2027-01-06T09:00Z'`);
+    await insertRow('credential_reset_requests', { userId: client.id, kind: 'password', isInvitation: true, requestedAt, usedAt: clock.now() });
+
+    expect(await listQueueFlags()).toEqual([expectedFlags]);
+  });
+
   it('include insufficient_funds only where the balance runs out', async () => {
     const payer = await createUnflaggedPayment({ ledgerBalance: '2000.00', reservedAmount: '500.00' });
     await createPayment(payer, { status: 'pending_approval', amount: '500.01', executionDate: '2027-01-07' });
