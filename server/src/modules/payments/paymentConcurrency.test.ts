@@ -2,9 +2,9 @@ import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createStaffMember } from '../../../test/factories/accessFactories.js';
-import { createPayer, createPayment } from '../../../test/factories/paymentFactories.js';
+import { createBeneficiary, createPayer, createPayment } from '../../../test/factories/paymentFactories.js';
 import { createDraft, getPayment, postCancellation, postExecution, postRejection, postSubmission, submitPayment } from '../../../test/paymentRequests.js';
-import { context } from '../../../test/testApp.js';
+import { context, requestAs } from '../../../test/testApp.js';
 import { databaseUrl } from '../../../test/testDatabase.js';
 import { queueDuePayments } from './paymentJobs.js';
 
@@ -18,18 +18,18 @@ const SELECT_BLOCKED_TRANSITIONS = `
   SELECT FROM pg_stat_activity
   WHERE datname = current_database()
     AND wait_event_type = 'Lock'
-    AND query ~ 'payment_events|payments|cash_accounts'`;
+    AND query ~ 'payment_events|payments|cash_accounts|beneficiaries'`;
 
 const repeatRequest = (sendRequest) => Promise.all(Array.from({ length: REQUEST_COUNT }, sendRequest));
 
 /**
- * Every transition writes to payment_events. Locking that table until `overlapCount` transactions are waiting
- * makes them overlap on every run, whatever the speed of the machine.
+ * Locks `tableName` until `overlapCount` transactions are waiting, so that they overlap on every run, whatever
+ * the speed of the machine. Every transition writes to payment_events.
  */
-async function runOverlapping(overlapCount, startOperations) {
+async function runOverlapping(overlapCount, startOperations, tableName = 'payment_events') {
   const connection = new pg.Client(databaseUrl);
   await connection.connect();
-  await connection.query('BEGIN; LOCK TABLE payment_events IN EXCLUSIVE MODE');
+  await connection.query(`BEGIN; LOCK TABLE ${tableName} IN EXCLUSIVE MODE`);
   const waitForOverlap = (expectedCount) =>
     vi.waitUntil(async () => {
       await connection.query('SELECT pg_stat_clear_snapshot()');
@@ -67,6 +67,23 @@ describe('parallel submissions', () => {
 
     const expectedBody = { id: draft.id, history: [{ status: 'submitted' }] };
     expect(responses.map(({ body }) => body)).toMatchObject(Array(REQUEST_COUNT).fill(expectedBody));
+  });
+});
+
+describe('a submission racing the deletion of its beneficiary', () => {
+  it('does not deadlock', async () => {
+    const payer = await createPayer();
+    const { id: beneficiaryId } = await createBeneficiary(payer.client);
+    const draft = await createDraft(payer, { beneficiary: undefined, beneficiaryId });
+    const deleteBeneficiary = () => requestAs(payer.client).delete(`/beneficiaries/${beneficiaryId}`);
+
+    const responses = await runOverlapping(
+      2,
+      (waitForOverlap) => Promise.all([postSubmission(payer, draft), waitForOverlap(1).then(deleteBeneficiary)]),
+      'cash_accounts',
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 204]);
   });
 });
 

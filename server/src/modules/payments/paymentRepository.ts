@@ -6,7 +6,6 @@ import type { Schemas } from '../../http/apiTypes.js';
 import { PAYMENT_COLUMNS, PAYMENT_TABLES, type StoredPayment } from './paymentSql.js';
 import type { PaymentState } from './transitionPayment.js';
 
-export type Debit = Pick<StoredPayment, 'debitAmount' | 'isDebitIndicative'>;
 type PaymentSummaryRow = Schemas['PaymentSummary'] & { isOpen: boolean; submittedAt: string };
 
 export async function getStoredPayment(database: Database, userId: string, paymentId: string): Promise<StoredPayment> {
@@ -38,10 +37,6 @@ export function lockDuePayments(transaction: Transaction, today: CalendarDate, l
      FOR UPDATE SKIP LOCKED`,
     [today, latestSubmissionTime, rowLimit],
   );
-}
-
-export async function updateDebit(transaction: Transaction, paymentId: string, debit: Debit): Promise<void> {
-  await executeStatement(transaction, 'UPDATE payments SET debit_amount = $2, is_debit_indicative = $3 WHERE id = $1', [paymentId, debit.debitAmount, debit.isDebitIndicative]);
 }
 
 /** `cursorKeys` are null on the first page, where the defaults sort above every row. */

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
 import type { Schemas } from '../../http/apiTypes.js';
 import type { BeneficiaryDetails } from './beneficiaries/beneficiaryRules.js';
-import type { PaymentState } from './transitionPayment.js';
+import type { Debit, PaymentState } from './transitionPayment.js';
 
 /** A row of PAYMENT_COLUMNS. */
-export interface StoredPayment extends PaymentState {
+export interface StoredPayment extends PaymentState, Debit {
   clientName: string;
   cashAccountId: string;
   /** Null once the account belongs to another client, whose portfolio name must stay private. */
@@ -15,9 +15,7 @@ export interface StoredPayment extends PaymentState {
   beneficiary: BeneficiaryDetails;
   amount: string;
   currency: string;
-  debitAmount: string;
   debitCurrency: string;
-  isDebitIndicative: boolean;
   reference: string;
   executionDate: CalendarDate;
   rejectReason: string | null;

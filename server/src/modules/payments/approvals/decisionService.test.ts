@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { listAuditRows } from '../../../../test/authRequests.js';
 import { createStaffMember } from '../../../../test/factories/accessFactories.js';
 import { createPayer, createPayment } from '../../../../test/factories/paymentFactories.js';
 import { getErrorCodesByField, getPayment, listAuditEvents, postExecution, postRejection, submitPayment } from '../../../../test/paymentRequests.js';
@@ -58,6 +59,39 @@ describe('POST /admin/payments/{id}/execute', () => {
     const response = await postExecution(approver, payment, execution);
 
     expect(getErrorCodesByField(response)).toEqual(expectedErrors);
+  });
+
+  it.each(['85320', '85.32'])('refuses %s as the final debit of an indicative £850', async (debitAmount) => {
+    const { payment, approver } = await createPendingPayment(EURO_PAYMENT);
+
+    const response = await postExecution(approver, payment, { debitAmount });
+
+    expect(getErrorCodesByField(response)).toEqual({ debitAmount: 'out_of_range' });
+  });
+
+  it('refuses a booking time before the execution date of a scheduled payment', async () => {
+    const { payment, approver } = await createPendingPayment({ submittedAt: '2026-12-01T09:00:00Z' });
+
+    const response = await postExecution(approver, payment, { bookedAt: '2027-01-07T23:59:59Z' });
+
+    expect(getErrorCodesByField(response)).toEqual({ bookedAt: 'before_execution_date' });
+  });
+
+  it('audits the booking time and the final debit', async () => {
+    const { payment, approver } = await createPendingPayment(EURO_PAYMENT);
+    const execution = { bookedAt: '2027-01-08T09:30:00.000Z', debitAmount: '853.20' };
+
+    await postExecution(approver, payment, execution);
+
+    expect(await listAuditRows()).toMatchObject([{ details: { paymentId: payment.id, ...execution } }]);
+  });
+
+  it('returns 409 for a payment that is not due yet', async () => {
+    const { payment, approver } = await createPendingPayment({ status: 'submitted', executionDate: '2027-01-11' });
+
+    const response = await postExecution(approver, payment);
+
+    expect(response.status).toBe(409);
   });
 
   it('audits one execution when the request is repeated', async () => {

@@ -3,7 +3,6 @@ import type { ServerContext } from '../../../context.js';
 import { runInTransaction } from '../../../database/runInTransaction.js';
 import { createValidationError } from '../../../http/ApiError.js';
 import type { Schemas } from '../../../http/apiTypes.js';
-import { updateDebit } from '../paymentRepository.js';
 import { transitionPayment } from '../transitionPayment.js';
 import { getFlaggedPayment, lockFlaggedPayment } from './approvalRepository.js';
 import { checkBookingTime, checkFinalDebit, isRepeatedExecution, isRepeatedRejection } from './decisionRules.js';
@@ -15,16 +14,12 @@ export function executePayment({ pool, clock }: ServerContext, staffName: string
     const today = getBankDate(clock.now());
     const payment = await lockFlaggedPayment(transaction, today, paymentId);
     const now = clock.now();
-    const bookedAt = new Date(execution.bookedAt ?? now);
-    const { debitAmount } = execution;
+    const { bookedAt, debitAmount } = execution;
     const fieldErrors = [...checkBookingTime(payment, bookedAt, now), ...checkFinalDebit(payment, debitAmount)];
     if (fieldErrors.length > 0) throw createValidationError(fieldErrors);
     if (isRepeatedExecution(payment, staffName, execution)) return presentStaffPayment(payment);
 
-    await transitionPayment(transaction, payment, { status: 'executed', actor: { type: 'staff', name: staffName }, occurredAt: now, bookedAt });
-    if (debitAmount !== undefined) {
-      await updateDebit(transaction, payment.id, { debitAmount, isDebitIndicative: false });
-    }
+    await transitionPayment(transaction, payment, { status: 'executed', actor: { type: 'staff', name: staffName }, occurredAt: now, bookedAt: new Date(bookedAt ?? now), debit: debitAmount === undefined ? undefined : { debitAmount, isDebitIndicative: false } });
     return presentStaffPayment(await getFlaggedPayment(transaction, today, payment.id));
   });
 }

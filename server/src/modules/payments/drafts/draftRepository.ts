@@ -1,8 +1,8 @@
 import { executeStatement, queryRow, type Database } from '../../../database/queries.js';
 import type { Transaction } from '../../../database/runInTransaction.js';
 import type { Schemas } from '../../../http/apiTypes.js';
-import type { Debit } from '../paymentRepository.js';
 import { IS_POSSIBLE_DUPLICATE, OTHER_PAYMENTS_TO_DESTINATION, type StoredPayment } from '../paymentSql.js';
+import type { Debit } from '../transitionPayment.js';
 import type { PaymentTerms } from './validatePayment.js';
 
 type NewDraft = PaymentTerms & Debit & Pick<StoredPayment, 'userId' | 'cashAccountId' | 'beneficiaryId' | 'shouldSaveBeneficiary' | 'beneficiary' | 'createdAt'>;

@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { WRONG_PIN } from '../../../../test/authRequests.js';
 import { createClient, createSession } from '../../../../test/factories/accessFactories.js';
 import { createBeneficiary, createPayer, createPayment, UK_BENEFICIARY } from '../../../../test/factories/paymentFactories.js';
 import { createDraft, getAvailableCash, getErrorCodesByField, getPayment, postSubmission, submitPayment } from '../../../../test/paymentRequests.js';
 import { logLines } from '../../../../test/testApp.js';
 import { clock } from '../../../../test/testClock.js';
 import { countRows, pool } from '../../../../test/testDatabase.js';
-
-const WRONG_PIN = '913570';
 
 async function createPayerWithDraft(overrides) {
   const payer = await createPayer();
@@ -135,6 +134,15 @@ describe('POST /payments/{id}/submit', () => {
     await submitPayment(await createPayer(), { shouldSaveBeneficiary });
 
     expect(await countRows('beneficiaries')).toBe(expectedCount);
+  });
+
+  it('saves no beneficiary when the submission is refused', async () => {
+    const { payer, draft } = await createPayerWithDraft({ shouldSaveBeneficiary: true });
+    await createPayment(payer, { amount: '5000.00' });
+
+    await postSubmission(payer, draft).expect(422);
+
+    expect(await countRows('beneficiaries')).toBe(0);
   });
 
   it('logs no account number', async () => {

@@ -7,9 +7,9 @@ import { convertAmount, type CrossRate } from '../../rates/crossRates.js';
 import { calculateAvailableCash } from '../cashAccounts/calculateAvailableCash.js';
 import type { CashBalance } from '../cashAccounts/cashAccountRepository.js';
 import { createFieldErrors } from '../fieldErrors.js';
-import type { Debit } from '../paymentRepository.js';
 import { checkAmount, checkExecutionDate, checkReference } from '../paymentRules.js';
 import type { StoredPayment } from '../paymentSql.js';
+import type { Debit } from '../transitionPayment.js';
 
 export type PaymentTerms = Pick<StoredPayment, 'amount' | 'currency' | 'reference' | 'executionDate'>;
 
