@@ -1,7 +1,7 @@
 import { basename, dirname, resolve } from 'node:path';
 
 import { normalizeTitle } from '../modules/documents/documentTitles.js';
-import { formatTaxYear } from '../modules/documents/taxYears.js';
+import { parseTaxYear } from '../modules/documents/taxYears.js';
 import type { RowError } from '../modules/imports/importTypes.js';
 import type { InvalidCell } from '../modules/imports/parsing/cellParser.js';
 import { DATE, ID, makeOptional, TEXT, type ColumnsByName } from '../modules/imports/parsing/fileFormats.js';
@@ -11,11 +11,8 @@ import { readRecordBatches } from '../modules/imports/parsing/readRecordBatches.
 import { createEnumParser } from '../modules/imports/parsing/textParsers.js';
 import { UnreadableFileError } from '../modules/imports/parsing/UnreadableFileError.js';
 
-/** Accepts `2025/26`, `2025-26` and `2025/2026`. */
-function parseTaxYear(text: string): string | InvalidCell {
-  const [, startYear, endYear] = /^(\d{4}) ?[-/–] ?(\d{2}|\d{4})$/.exec(text) ?? [];
-  if (endYear && String(Number(startYear) + 1).endsWith(endYear)) return formatTaxYear(Number(startYear));
-  return { reason: 'is not two consecutive years, such as 2025/26' };
+function parseTaxYearCell(text: string): string | InvalidCell {
+  return parseTaxYear(text) ?? { reason: 'is not two consecutive years, such as 2025/26' };
 }
 
 const MANIFEST_COLUMNS: ColumnsByName = {
@@ -25,7 +22,7 @@ const MANIFEST_COLUMNS: ColumnsByName = {
   title: TEXT,
   issue_date: DATE,
   portfolio_id: makeOptional(ID),
-  tax_year: makeOptional({ ...TEXT, parseCell: parseTaxYear }),
+  tax_year: makeOptional({ ...TEXT, parseCell: parseTaxYearCell }),
 };
 
 /** The text fields of `POST /admin/documents`. */

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
-import { queryOptionalRow, queryRows, type Database } from '../../database/queries.js';
+import { queryRows, type Database } from '../../database/queries.js';
 import type { Schemas } from '../../http/apiTypes.js';
 
 export type AuditEvent = Schemas['AuditEvent'];
@@ -9,7 +9,7 @@ interface AuditEventRow extends Omit<AuditEvent, 'occurredAt'> {
 }
 
 interface AuditFilter {
-  userId?: string;
+  userId: string | null;
   staffName?: string;
   action?: string;
   from?: CalendarDate;
@@ -26,12 +26,6 @@ const SELECT_EVENT_SQL = `
 
 function convertToAuditEvent(row: AuditEventRow): AuditEvent {
   return { ...row, occurredAt: row.occurredAt.toISOString() };
-}
-
-export async function findUserId(database: Database, clientNumber: string): Promise<string | undefined> {
-  const sql = 'SELECT id FROM users WHERE client_number = $1';
-  const user = await queryOptionalRow<{ id: string }>(database, sql, [clientNumber]);
-  return user?.id;
 }
 
 export async function listAuditEvents(database: Database, filter: AuditFilter): Promise<AuditEvent[]> {

@@ -1,22 +1,16 @@
 import type { ServerContext } from '../../context.js';
-import { runInTransaction, type Transaction } from '../../database/runInTransaction.js';
-import { ApiError, createValidationError } from '../../http/ApiError.js';
+import { runInTransaction } from '../../database/runInTransaction.js';
+import { createValidationError } from '../../http/ApiError.js';
 import type { QueryParameters } from '../../http/apiTypes.js';
 import type { StaffMember } from '../../http/caller.js';
 import { isTimestamp } from '../../http/formats.js';
 import { createPage, decodeCursor, DEFAULT_PAGE_SIZE, type Page } from '../../http/pagination.js';
-import { findUserId, listAuditEvents, type AuditEvent } from './auditRepository.js';
+import { listAuditEvents, type AuditEvent } from './auditRepository.js';
 import { recordAuditEvent } from './recordAuditEvent.js';
+import { resolveClientFilter } from './resolveClientFilter.js';
 
 function isEventId(text: string): boolean {
   return /^\d{1,18}$/.test(text);
-}
-
-/** Throws for a mistyped number, which would otherwise read as a client with no events. */
-async function getUserId(transaction: Transaction, clientNumber: string): Promise<string> {
-  const userId = await findUserId(transaction, clientNumber.trim());
-  if (!userId) throw new ApiError('not_found', `clientNumber=${clientNumber} does not exist`);
-  return userId;
 }
 
 export function searchAuditEvents(
@@ -33,7 +27,7 @@ export function searchAuditEvents(
   return runInTransaction(pool, async (transaction) => {
     const events = await listAuditEvents(transaction, {
       ...filter,
-      userId: clientNumber === undefined ? undefined : await getUserId(transaction, clientNumber),
+      userId: await resolveClientFilter(transaction, clientNumber),
       staffName: staffName?.trim(),
       cursorKeys,
       rowCount: limit + 1,

@@ -1,9 +1,7 @@
-/** Control characters, and the marks that reverse the direction of text. */
-const INVISIBLE_CHARACTERS = /[\p{Control}\p{Bidi_Control}]/gu;
+import { normalizeLine } from '../../text/pastedText.js';
 
-/** Reduces `title` to one line of visible text. */
 export function normalizeTitle(title: string): string {
-  return title.normalize().replaceAll(INVISIBLE_CHARACTERS, ' ').replaceAll(/\s+/g, ' ').trim();
+  return normalizeLine(title.replaceAll(/\p{Control}/gu, ' '));
 }
 
 /** Removes from a normalised `title` the characters that file systems reserve. */

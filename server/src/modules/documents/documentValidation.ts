@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../../calendar/calendarDates.js';
 import { createValidationError, type FieldError } from '../../http/ApiError.js';
 import type { Schemas } from '../../http/apiTypes.js';
-import { isTaxYear } from './taxYears.js';
+import { normalizeTitle } from './documentTitles.js';
+import { parseTaxYear } from './taxYears.js';
 
 /** PDF readers look for the header and the end-of-file marker within this distance of each end. */
 const MARKER_SEARCH_BYTES = 1024;
@@ -32,19 +33,23 @@ function findFileError(content: Buffer): FieldError | undefined {
   return undefined;
 }
 
-export function assertDocumentValid(document: NewDocument, today: CalendarDate): void {
-  const { title, issueDate, taxYear, content } = document;
+/** Returns `upload` with its title and tax year in canonical form, or throws every field error at once. */
+export function parseDocument(upload: NewDocument, today: CalendarDate): NewDocument {
+  const { issueDate, content } = upload;
+  const title = normalizeTitle(upload.title);
+  const taxYear = parseTaxYear(upload.taxYear ?? '') ?? null;
   const fieldErrors: FieldError[] = [];
   if (title === '') fieldErrors.push({ field: 'title', code: 'required', message: 'title is blank' });
   if (issueDate > today) {
     const message = `issueDate=${issueDate} is after today=${today}`;
     fieldErrors.push({ field: 'issueDate', code: 'future_date', message });
   }
-  if (taxYear !== null && !isTaxYear(taxYear)) {
-    const message = `taxYear=${taxYear} is not two consecutive years, such as 2025/26`;
+  if (upload.taxYear !== null && taxYear === null) {
+    const message = `taxYear=${upload.taxYear} is not two consecutive years, such as 2025/26`;
     fieldErrors.push({ field: 'taxYear', code: 'invalid', message });
   }
   const fileError = findFileError(content);
   if (fileError) fieldErrors.push(fileError);
   if (fieldErrors.length > 0) throw createValidationError(fieldErrors);
+  return { ...upload, title, taxYear };
 }

@@ -5,8 +5,7 @@ import { ApiError, createValidationError } from '../../http/ApiError.js';
 import type { Schemas } from '../../http/apiTypes.js';
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { computeFileKey, insertFile } from './documentFileRepository.js';
-import { normalizeTitle } from './documentTitles.js';
-import { assertDocumentValid, type NewDocument } from './documentValidation.js';
+import { parseDocument, type NewDocument } from './documentValidation.js';
 import {
   findDocumentIdByFile,
   findRecipient,
@@ -35,7 +34,7 @@ async function getRecipient(transaction: Transaction, document: NewDocument): Pr
     throw createValidationError([{ field: 'clientNumber', code: 'unknown_client', message }]);
   }
   if (portfolioId !== null && recipient.portfolioUuid === null) {
-    const message = `portfolioId=${portfolioId} is not a portfolio of clientNumber=${clientNumber}`;
+    const message = `portfolioId=${portfolioId} is not the booking system's ID of a portfolio of clientNumber=${clientNumber}`;
     throw createValidationError([{ field: 'portfolioId', code: 'unknown_portfolio', message }]);
   }
   return recipient;
@@ -59,8 +58,7 @@ export async function publishDocument(
   { staffName, shouldRepublish = false }: PublicationOptions,
 ): Promise<PublicationResult> {
   const publishedAt = clock.now();
-  const newDocument = { ...upload, title: normalizeTitle(upload.title) };
-  assertDocumentValid(newDocument, getBankDate(publishedAt));
+  const newDocument = parseDocument(upload, getBankDate(publishedAt));
   const fileKey = computeFileKey(newDocument.content);
 
   return runInTransaction(pool, async (transaction) => {

@@ -36,6 +36,12 @@ describe('POST /admin/documents', () => {
     expect(document).toMatchObject({ portfolioId: null, taxYear: null });
   });
 
+  it('stores a typed tax year in canonical form', async () => {
+    const document = await createDocument(await createClient(), { taxYear: ' 2025-2026 ' });
+
+    expect(document.taxYear).toBe('2025/26');
+  });
+
   it('accepts the date in London as issueDate', async () => {
     clock.setTime('2027-06-30T23:30:00Z');
 

@@ -1,6 +1,6 @@
 import { queryOptionalRow, type Database } from '../../database/queries.js';
 import { ApiError } from '../../http/ApiError.js';
-import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
+import type { Schemas } from '../../http/apiTypes.js';
 
 type TimestampField = 'publishedAt' | 'firstDownloadedAt' | 'readAt' | 'withdrawnAt';
 
@@ -11,7 +11,11 @@ interface StaffDocumentRow extends Omit<Schemas['StaffDocument'], TimestampField
   withdrawnAt: Date | null;
 }
 
-type StaffDocumentFilter = Omit<QueryParameters<'listStaffDocuments'>, 'cursor' | 'limit'>;
+interface StaffDocumentFilter {
+  userId: string | null;
+  category?: Schemas['DocumentCategory'];
+  isWithdrawn?: boolean;
+}
 
 const SELECT_STAFF_DOCUMENTS = `
   SELECT document.id, client.client_number AS "clientNumber", portfolio.external_id AS "portfolioId",
@@ -48,20 +52,20 @@ export async function getStaffDocument(
 /** `cursorKeys` holds the publication time and ID of the last row of the previous page, or two nulls. */
 export async function selectStaffDocuments(
   database: Database,
-  { clientNumber, category, isWithdrawn }: StaffDocumentFilter,
+  { userId, category, isWithdrawn }: StaffDocumentFilter,
   cursorKeys: (string | null)[],
   rowLimit: number,
 ): Promise<Schemas['StaffDocument'][]> {
   // The best index depends on which filters are null, so this statement is planned on each call.
   const { rows } = await database.query<StaffDocumentRow>(
     `${SELECT_STAFF_DOCUMENTS}
-     WHERE ($1::text IS NULL OR client.client_number = $1)
+     WHERE ($1::uuid IS NULL OR document.user_id = $1)
        AND ($2::document_category IS NULL OR document.category = $2)
        AND ($3::boolean IS NULL OR (document.withdrawn_at IS NOT NULL) = $3)
        AND ($4::timestamptz IS NULL OR (document.published_at, document.id) < ($4, $5::uuid))
      ORDER BY document.published_at DESC, document.id DESC
      LIMIT $6`,
-    [clientNumber, category, isWithdrawn, ...cursorKeys, rowLimit],
+    [userId, category, isWithdrawn, ...cursorKeys, rowLimit],
   );
   return rows.map(convertToStaffDocument);
 }

@@ -22,7 +22,7 @@ export function createStaffDocumentRouter(context: ServerContext): Router {
       category,
       title,
       issueDate,
-      taxYear: taxYear || null,
+      taxYear: taxYear?.trim() || null,
       content: await readFile(file.path),
     };
     const { document, isCreated } = await publishDocument(context, upload, {

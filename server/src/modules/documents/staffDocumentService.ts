@@ -4,6 +4,7 @@ import type { QueryParameters, Schemas } from '../../http/apiTypes.js';
 import { isTimestamp, isUuid } from '../../http/formats.js';
 import { createPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../http/pagination.js';
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
+import { resolveClientFilter } from '../audit/resolveClientFilter.js';
 import { getStaffDocument, recordWithdrawal, selectStaffDocuments } from './staffDocumentRepository.js';
 
 export function listStaffDocuments(
@@ -14,12 +15,13 @@ export function listStaffDocuments(
   const cursorKeys = decodeCursor(cursor, [isTimestamp, isUuid]);
 
   return runInTransaction(pool, async (transaction) => {
-    const documents = await selectStaffDocuments(transaction, filter, cursorKeys, limit + 1);
+    const userId = await resolveClientFilter(transaction, filter.clientNumber);
+    const documents = await selectStaffDocuments(transaction, { ...filter, userId }, cursorKeys, limit + 1);
     await recordAuditEvent(transaction, {
       occurredAt: clock.now(),
-      action: 'documents.listed',
+      action: 'document.listed',
       actor: { type: 'staff', name: staffName },
-      userId: null,
+      userId,
       details: filter,
     });
     return createPage(documents, limit, ({ publishedAt, id }) => [publishedAt, id]);

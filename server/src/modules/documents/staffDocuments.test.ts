@@ -86,11 +86,21 @@ describe('GET /admin/documents', () => {
     );
   });
 
-  it('writes an audit event with the filter', async () => {
+  it('returns 404 for a mistyped client number, not an empty list', async () => {
+    await createDocument(await createClient({ clientNumber: '004217' }));
+
+    const response = await requestAs(await createStaffMember()).get('/admin/documents?clientNumber=4217');
+
+    expect(response.status).toBe(404);
+  });
+
+  it("writes an audit event with the filter to the client's trail", async () => {
+    const client = await createClient({ clientNumber: '004217' });
+
     await getDocumentPage({ clientNumber: '004217' });
 
-    expect(await listAuditEvents('documents.listed')).toMatchObject([
-      { staff_name: 'Priya Shah', details: { clientNumber: '004217' } },
+    expect(await listAuditEvents('document.listed')).toMatchObject([
+      { staff_name: 'Priya Shah', user_id: client.id, details: { clientNumber: '004217' } },
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getTaxYear, isTaxYear } from './taxYears.js';
+import { getTaxYear, parseTaxYear } from './taxYears.js';
 
 describe('getTaxYear', () => {
   it.each([
@@ -14,12 +14,12 @@ describe('getTaxYear', () => {
   });
 });
 
-describe('isTaxYear', () => {
-  it.each(['2025/26', '1999/00'])('accepts %s', (text) => {
-    expect(isTaxYear(text)).toBe(true);
+describe('parseTaxYear', () => {
+  it.each([['2025/26', '2025/26'], ['2025-2026', '2025/26'], ['1999/00', '1999/00']])('reads %s as %s', (text, expectedTaxYear) => {
+    expect(parseTaxYear(text)).toBe(expectedTaxYear);
   });
 
   it.each(['2025/27', '2025/25', '2025', '25/26', 'NaN/aN', ''])('refuses "%s"', (text) => {
-    expect(isTaxYear(text)).toBe(false);
+    expect(parseTaxYear(text)).toBeUndefined();
   });
 });

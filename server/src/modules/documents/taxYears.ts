@@ -13,7 +13,9 @@ export function getTaxYear(date: CalendarDate): string {
   return formatTaxYear(date.slice(5) < FIRST_MONTH_AND_DAY ? year - 1 : year);
 }
 
-/** Accepts two consecutive years as `YYYY/YY`. */
-export function isTaxYear(text: string): boolean {
-  return /^[12]\d{3}\//.test(text) && text === formatTaxYear(Number(text.slice(0, 4)));
+/** Reads `2025/26`, `2025-26` or `2025/2026` as `2025/26`. Returns undefined unless the years are consecutive. */
+export function parseTaxYear(text: string): string | undefined {
+  const [, startYear, endYear] = /^([12]\d{3}) ?[-/–] ?(\d{2}|\d{4})$/.exec(text) ?? [];
+  if (!endYear || !String(Number(startYear) + 1).endsWith(endYear)) return undefined;
+  return formatTaxYear(Number(startYear));
 }
