@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   getSessionState,
   getUserRow,
+  listAuditRows,
   PASSWORD_LOCKOUT,
   postRecovery,
   postSignIn,
@@ -105,4 +106,26 @@ it('revokes no session', async () => {
 
   await runQueuedJobs();
   expect(await getSessionState(client)).toBe('active');
+});
+
+describe('the audit trail', () => {
+  it.each([
+    ['date_of_birth_mismatch', { dateOfBirth: '1968-04-24' }],
+    ['account_suspended', { suspendedAt: new Date('2027-01-07T10:00:00Z') }],
+  ])('gives %s as the reason for a refusal', async (reason, overrides) => {
+    const { externalId } = await createClient(overrides);
+
+    await postRecovery({ externalId, dateOfBirth: '1968-04-23' });
+
+    expect(await listAuditRows()).toMatchObject([{ action: 'temporary_password.refused', details: { reason } }]);
+  });
+
+  it('gives request_limit_reached as the reason for refusing a fourth request', async () => {
+    const client = await createClient();
+    await repeatInParallel(3, () => postRecovery(client));
+
+    await postRecovery(client);
+
+    expect((await listAuditRows()).at(-1).details).toEqual({ reason: 'request_limit_reached' });
+  });
 });
