@@ -49,15 +49,15 @@ function renderHtml(content: MailContent): string {
 <body style="margin:0;padding:24px 12px;background:#F5F7FA">
   <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0"
     style="max-width:560px;color:#111827;font:15px/1.55 ${SANS_SERIF_FONTS}">
-    <tr><td style="padding:24px 28px;border-radius:16px 16px 0 0;background:#0B1B45;color:#FFFFFF;
+    <tr><td style="padding:24px;border-radius:16px 16px 0 0;background:#0B1B45;color:#FFFFFF;
       font:600 24px ${SERIF_FONTS}">Wrenfield</td></tr>
-    <tr><td style="padding:28px;border-radius:0 0 16px 16px;background:#FFFFFF">
+    <tr><td style="padding:24px;border-radius:0 0 16px 16px;background:#FFFFFF">
       <h1 style="margin:0 0 20px;font:600 22px/1.3 ${SERIF_FONTS}">${escapeHtml(content.subject)}</h1>
       <p>${escapeHtml(content.greeting)}</p>
       <p>${escapeHtml(content.introduction)}</p>
       <div style="margin:24px 0;padding:20px 12px;border-radius:12px;background:#EBF1FF;text-align:center">
         <div style="color:#5B6474;font-size:13px">${escapeHtml(content.codeLabel)}</div>
-        <div style="margin:6px 0;color:#1E40AF;font:600 22px Menlo,Consolas,monospace;
+        <div style="margin:6px 0;color:#1E40AF;font:600 20px Menlo,Consolas,monospace;
           letter-spacing:1px">${escapeHtml(content.code)}</div>
         <div style="color:#5B6474;font-size:13px">${escapeHtml(content.codeCaption)}</div>
       </div>
@@ -65,7 +65,7 @@ function renderHtml(content: MailContent): string {
       ${notes.join('')}
       <p style="margin-bottom:0">${SIGNATURE}</p>
     </td></tr>
-    <tr><td style="padding:16px 28px;color:#5B6474;font-size:13px;text-align:center">${FOOTER}</td></tr>
+    <tr><td style="padding:16px 24px;color:#5B6474;font-size:13px;text-align:center">${FOOTER}</td></tr>
   </table>
 </body>
 </html>`;
