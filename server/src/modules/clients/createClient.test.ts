@@ -66,6 +66,7 @@ it('removes stray white space from pasted details', async () => {
     externalId: ' j.whitcombe ',
     clientNumber: '005130\n',
     fullName: ' James \n Whitcombe',
+    registeredEmail: '\u202Ajames@example.com\u202C ',
   });
 
   expect(response.body).toMatchObject(DETAILS);
@@ -85,6 +86,10 @@ it.each([
 it.each([
   ['externalId', 'j whitcombe'],
   ['fullName', '   '],
+  ['fullName', '\u200B'],
+  ['registeredEmail', 'james@example'],
+  ['registeredEmail', 'james@example.com.'],
+  ['registeredEmail', 'james..whitcombe@example.com'],
   ['registeredEmail', 'james@example.com, other@example.com'],
   ['registeredEmail', 'james@example.com\r\nBcc: other@example.com'],
   ['dateOfBirth', '1971-02-30'],

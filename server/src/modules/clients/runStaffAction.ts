@@ -16,7 +16,7 @@ interface StaffAction {
   recordEvent: (action: AuditAction, details?: Record<string, unknown>) => Promise<void>;
 }
 
-/** Runs `operation` under the client's row lock, and returns the client as it leaves them. */
+/** Runs `operation` under the client's row lock, and returns the updated client. */
 export function runStaffAction(
   { pool, clock }: ServerContext,
   { clientId, staffName }: ClientRequest,
