@@ -216,7 +216,6 @@ paths:
           description: Part of a name, client number, user ID or e-mail address, in any case.
           allowReserved: true
           schema: { type: string, maxLength: 254 }
-          example: whitcombe
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -249,18 +248,20 @@ paths:
       description: |
         Needs the role `support`. The invitation holds a temporary password, which staff never see. It does not hold
         the user ID: give that to the client separately. A user ID or client number in use is 409 `conflict`.
+        `dateOfBirth` is `YYYY-MM-DD`.
       security: [ { staffToken: [ support ] } ]
       requestBody:
         required: true
         content:
           application/json:
             schema: { $ref: '#/components/schemas/NewClient' }
-            example:
-              externalId: j.whitcombe
-              clientNumber: '005130'
-              fullName: James Whitcombe
-              registeredEmail: james.whitcombe@example.com
-              dateOfBirth: '1971-09-14'
+            examples:
+              blank:
+                summary: Blank form
+                value: { externalId: '', clientNumber: '', fullName: '', registeredEmail: '', dateOfBirth: '' }
+              completed:
+                summary: A new client
+                value: { externalId: j.whitcombe, clientNumber: '005130', fullName: James Whitcombe, registeredEmail: james.whitcombe@example.com, dateOfBirth: '1971-09-14' }
       responses:
         '201': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -290,7 +291,13 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/ClientCorrection' }
-            example: { registeredEmail: james.whitcombe@example.com }
+            examples:
+              blank:
+                summary: Blank form
+                value: {}
+              completed:
+                summary: A new e-mail address
+                value: { registeredEmail: james.whitcombe@example.com }
       responses:
         '200': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -359,7 +366,6 @@ paths:
           in: query
           description: The client whom the event concerns. An unknown number is 404.
           schema: { type: string, maxLength: 32 }
-          example: '005130'
         - name: staffName
           in: query
           description: The name on the token of the member of staff who acted, in any case.
@@ -1725,7 +1731,7 @@ components:
 
     ClientEmail:
       type: string
-      format: email
+      description: One e-mail address. Surrounding spaces are ignored.
       maxLength: 254
 
     NewClient:
