@@ -1,8 +1,12 @@
 import { parseArgs } from 'node:util';
 
+import { systemClock } from '../src/calendar/clock.js';
+import { createLogger } from '../src/createLogger.js';
+import { createPool } from '../src/database/createPool.js';
 import { applyMigrations } from '../src/database/migrations.js';
 import { runWithConnection } from '../src/database/runWithConnection.js';
 import { exitWithError } from '../src/exitWithError.js';
+import { createConsoleMailbox } from './createConsoleMailbox.js';
 import { createDatabase, DEV_DATABASE_URL, dropDatabase, hasDatabase } from './databaseAdministration.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import {
@@ -36,10 +40,13 @@ async function dropSeededDatabase(): Promise<void> {
 async function prepareDatabase(): Promise<void> {
   if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);
   await applyMigrations(DEV_DATABASE_URL);
-  if ((await listClientNames()).length === 0) {
-    console.log(`Seeding the database "${databaseName}"`);
-    await seedDatabase(DEV_DATABASE_URL);
-  }
+  if ((await listClientNames()).length > 0) return;
+
+  console.log(`Seeding the database "${databaseName}"`);
+  const logger = createLogger('warn');
+  const pool = createPool(DEV_DATABASE_URL, logger);
+  await seedDatabase({ pool, logger, mailer: createConsoleMailbox(), clock: systemClock });
+  await pool.end();
 }
 
 function printTestLogins(): void {

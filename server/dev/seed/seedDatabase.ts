@@ -1,13 +1,9 @@
 import { addYears } from 'date-fns';
 
-import { systemClock } from '../../src/calendar/clock.js';
 import type { ServerContext } from '../../src/context.js';
-import { createLogger } from '../../src/createLogger.js';
-import { createPool } from '../../src/database/createPool.js';
 import { runInTransaction } from '../../src/database/runInTransaction.js';
 import { hashToken } from '../../src/http/bearerTokens.js';
 import { insertStaffToken } from '../../src/modules/staff/staffTokenRepository.js';
-import { createConsoleMailbox } from '../createConsoleMailbox.js';
 import { seedClients } from './seedClients.js';
 import { seedDocuments } from './seedDocuments.js';
 import { seedPayments } from './seedPayments.js';
@@ -27,17 +23,10 @@ async function seedStaffToken({ pool, clock }: ServerContext): Promise<void> {
 }
 
 /** Fills an empty, migrated database with sample data whose dates are relative to today. */
-export async function seedDatabase(databaseUrl: string): Promise<void> {
-  const logger = createLogger('warn');
-  const pool = createPool(databaseUrl, logger);
-  const context: ServerContext = { pool, logger, mailer: createConsoleMailbox(), clock: systemClock };
-  try {
-    await seedStaffToken(context);
-    const userId = await seedClients(context);
-    await seedPortfolios(context);
-    await seedPayments(context, userId);
-    await seedDocuments(context, userId);
-  } finally {
-    await pool.end();
-  }
+export async function seedDatabase(context: ServerContext): Promise<void> {
+  await seedStaffToken(context);
+  const userId = await seedClients(context);
+  await seedPortfolios(context);
+  await seedPayments(context, userId);
+  await seedDocuments(context, userId);
 }

@@ -29,7 +29,7 @@ export interface HoldingDay {
 
 /** Returns the market's random move on each day. The moves sum to zero, so that drift alone sets the trend. */
 function generateMarketMoves(dayCount: number): number[] {
-  const random = createRandomSource('market');
+  const random = createRandomSource('global markets');
   const moves = Array.from({ length: dayCount }, () => random.nextNormal());
   const meanMove = moves.reduce((sum, move) => sum + move) / dayCount;
   return moves.map((move) => move - meanMove);
