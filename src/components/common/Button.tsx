@@ -46,7 +46,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} aria-hidden />}

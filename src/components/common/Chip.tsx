@@ -32,7 +32,7 @@ export function Chip({
       role={kind === 'toggle' ? 'checkbox' : 'button'}
       aria-checked={kind === 'toggle' ? isSelected : undefined}
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, kind === 'menu' && styles.menu, isSelected && styles.selected]}>

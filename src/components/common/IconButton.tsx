@@ -37,7 +37,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.disc, variant !== 'plain' && styles[variant]]}>

@@ -36,7 +36,7 @@ export function Notice({ kind, title, message, action, style }: NoticeProps): Re
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.body}>
-        <AppText role={isAlert ? 'alert' : undefined} variant="label" color={foreground}>
+        <AppText role={isAlert ? 'alert' : undefined} variant="label" color={foreground} style={styles.text}>
           {title !== undefined && (
             <AppText variant="label" weight="semibold" color={foreground}>
               {title}{' '}
@@ -52,6 +52,8 @@ export function Notice({ kind, title, message, action, style }: NoticeProps): Re
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
-  body: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  // A short action fits beside the text, and a longer one wraps below it.
+  text: { flexGrow: 1, width: '74%' },
+  action: { marginVertical: -SPACING.md },
 });

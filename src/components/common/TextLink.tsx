@@ -10,7 +10,6 @@ interface TextLinkProps {
   onPress: () => void;
   accessibilityLabel?: string;
   color?: ColorName;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,11 +18,10 @@ export function TextLink({
   onPress,
   accessibilityLabel = label,
   color = 'primary',
-  isDisabled = false,
   style,
 }: TextLinkProps): ReactElement {
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} style={style}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
       <AppText weight="medium" color={color}>
         {label}
       </AppText>

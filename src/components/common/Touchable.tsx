@@ -4,7 +4,8 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { SIZES } from '../../constants/layout';
 import { useReportActivity } from '../../hooks/useReportActivity';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,10 +16,10 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={(event) => {
+      onPress={() => {
         // A screen reader or a hardware keyboard presses without a touch.
         reportActivity();
-        onPress?.(event);
+        onPress();
       }}
       style={({ pressed }) => [
         styles.target,

@@ -1,54 +1,49 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import { formatDate, type DateStyle } from '../../utils/dates';
+import { joinLabels } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 import { DatePicker } from '../modals/DatePicker';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
+import { Field, type FieldProps } from './Field';
+import { FieldBox } from './FieldBox';
 
 /** All dates are `YYYY-MM-DD`. */
 interface DateFieldProps extends FieldProps {
-  /** An empty string means that no date is chosen. */
   value: string;
   onChange: (date: string) => void;
   minDate: string;
   maxDate: string;
-  /** The date at which the picker opens while `value` is empty. */
-  initialDate?: string;
   dateStyle?: DateStyle;
-  placeholder?: string;
 }
 
-export function DateField({
-  value,
-  onChange,
-  minDate,
-  maxDate,
-  initialDate = maxDate,
-  dateStyle,
-  placeholder = 'Choose a date',
-  ...fieldProps
-}: DateFieldProps): ReactElement {
+/** A button that looks like a text field and opens the date picker. */
+export function DateField({ label, hint, error, dateStyle, ...pickerProps }: DateFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const dateText = formatDate(pickerProps.value, dateStyle);
+
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        valueText={value === '' ? undefined : formatDate(value, dateStyle)}
-        placeholder={placeholder}
-        icon="calendar-outline"
-        isOpen={isOpen}
+    <Field label={label} hint={hint} error={error}>
+      <Touchable
+        aria-label={joinLabels(label, dateText)}
+        accessibilityHint={error ?? hint}
         onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DatePicker
-          title={fieldProps.label}
-          value={value || initialDate}
-          minDate={minDate}
-          maxDate={maxDate}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+      >
+        <FieldBox isFocused={isOpen} hasError={error !== undefined}>
+          <AppText variant="callout" style={styles.date}>
+            {dateText}
+          </AppText>
+          <Icon name="calendar-outline" color="textMuted" />
+        </FieldBox>
+      </Touchable>
+      {isOpen && <DatePicker {...pickerProps} title={label} onClose={() => setIsOpen(false)} />}
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { flex: 1, paddingVertical: SPACING.sm },
+});

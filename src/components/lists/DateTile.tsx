@@ -21,7 +21,7 @@ export function DateTile({ date }: { date: string }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    minWidth: 44,
+    minWidth: 40,
     minHeight: 44,
     alignItems: 'center',
     justifyContent: 'center',

@@ -75,12 +75,7 @@ export function ListRow({
   }
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -16,7 +16,7 @@ interface MaturityRowProps {
   reportingCurrency: string;
   /** Names the portfolio, in a list that covers several. */
   hasPortfolioName?: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function MaturityRow({

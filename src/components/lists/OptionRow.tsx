@@ -15,7 +15,7 @@ interface OptionRowProps {
 
 export function OptionRow({ label, description, isSelected, onPress }: OptionRowProps): ReactElement {
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress()} style={styles.row}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
         <AppText weight={isSelected ? 'semibold' : 'medium'}>{label}</AppText>
         {description !== undefined && (
