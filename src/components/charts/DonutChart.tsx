@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { ShareChartProps } from './chartTypes';
 import { Donut } from './Donut';
-import { LegendRow } from './LegendRow';
+import { LegendItem } from './LegendItem';
+import { getLegendLayout, LEGEND_ITEM_PADDING } from './legendLayout';
+import { useChartWidth } from './useChartWidth';
 import { useSelectedIndex } from './useSelectedIndex';
 
-/** A donut and its legend, which share one selection. The legend moves below when it does not fit beside. */
+/** A donut and its legend, which share one selection. */
 export function DonutChart({ title, shares, currency }: ShareChartProps): ReactElement {
   const [selectedIndex, selectIndex] = useSelectedIndex(shares, 0);
+  const [width, handleLayout] = useChartWidth();
+  const { fontScale } = useWindowDimensions();
+  const layout = getLegendLayout(shares.length, width, fontScale);
 
   return (
-    <View style={styles.chart}>
+    <View onLayout={handleLayout} style={layout.isBesideDonut ? styles.row : styles.column}>
       <Donut
         title={title}
         shares={shares}
@@ -20,12 +25,18 @@ export function DonutChart({ title, shares, currency }: ShareChartProps): ReactE
         selectedIndex={selectedIndex}
         onSelect={selectIndex}
       />
-      <View role="radiogroup" aria-label={`${title} legend`} style={styles.legend}>
+      <View
+        role="radiogroup"
+        aria-label={`${title} legend`}
+        style={[styles.legend, { width: layout.columnCount * layout.columnWidth }]}
+      >
         {shares.map((share, index) => (
-          <LegendRow
+          <LegendItem
             key={share.label}
             share={share}
             currency={currency}
+            width={layout.columnWidth}
+            isStacked={layout.areItemsStacked}
             isSelected={index === selectedIndex}
             onPress={() => selectIndex(index)}
           />
@@ -36,14 +47,8 @@ export function DonutChart({ title, shares, currency }: ShareChartProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  chart: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.lg + SPACING.xs,
-    rowGap: SPACING.lg,
-  },
-  // The negative margin cancels the rows' padding, which aligns their text with the card's other content.
-  legend: { flexGrow: 1, marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  column: { alignItems: 'center', gap: SPACING.md },
+  // The negative margin cancels the items' padding, which aligns their text with the card's other content.
+  legend: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -LEGEND_ITEM_PADDING },
 });

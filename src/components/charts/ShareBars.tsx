@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSpokenMoneyFormatter } from '../../hooks/useSpokenMoneyFormatter';
-import { BarRow } from '../lists/BarRow';
+import { BarRow } from './BarRow';
 import { describeShare } from './chartSummaries';
 import type { ShareChartProps } from './chartTypes';
 

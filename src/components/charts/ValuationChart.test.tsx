@@ -47,7 +47,12 @@ describe('before a touch', () => {
   it('labels the value axis with round amounts', () => {
     renderChart();
 
-    expect(screen.getAllByText(/£/).map(({ props }) => props.children)).toEqual(['£100k', '£110k', '£120k']);
+    expect(screen.getAllByText(/£/).map(({ props }) => props.children)).toEqual([
+      '£90k',
+      '£100k',
+      '£110k',
+      '£120k',
+    ]);
   });
 });
 
@@ -150,10 +155,10 @@ describe('with a screen reader', () => {
 });
 
 describe('while amounts are hidden', () => {
-  it('masks the value axis', () => {
+  it('omits the value axis', () => {
     renderChart({ areAmountsHidden: true });
 
-    expect(screen.queryByText(/£\d/)).toBeNull();
+    expect(screen.queryByText(/£/)).toBeNull();
   });
 
   it('speaks no amount in the summary', () => {

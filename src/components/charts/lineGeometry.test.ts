@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createValuePoints } from '../../../test/dashboardFactories';
 import { formatMoney } from '../../utils/money';
-import { createDateScale, createValueScale, getValueTicks } from './lineGeometry';
+import { createDateScale, createValueAxis, createValueScale } from './lineGeometry';
 
 const PLOT_SIZE = 200;
 
@@ -19,7 +19,7 @@ const pointsArbitrary = fc
   });
 
 function listTickTexts(points) {
-  const ticks = getValueTicks(createValueScale(points, PLOT_SIZE));
+  const { ticks } = createValueAxis(points, PLOT_SIZE);
   return ticks.map((tick) => formatMoney(String(tick), 'GBP', { notation: 'compact' }));
 }
 
@@ -63,7 +63,24 @@ describe('createDateScale', () => {
   });
 });
 
-describe('getValueTicks', () => {
+describe('createValueAxis', () => {
+  it('encloses every value between its first and last tick', () => {
+    fc.assert(
+      fc.property(pointsArbitrary, (points) => {
+        const { ticks } = createValueAxis(points, PLOT_SIZE);
+        return points.every(({ value }) => Number(value) >= ticks[0] && Number(value) <= ticks.at(-1));
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  it('returns at most six ticks', () => {
+    fc.assert(
+      fc.property(pointsArbitrary, (points) => listTickTexts(points).length <= 6),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
   it('returns at least two ticks', () => {
     fc.assert(
       fc.property(pointsArbitrary, (points) => listTickTexts(points).length >= 2),

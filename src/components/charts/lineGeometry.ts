@@ -15,7 +15,7 @@ export interface Coordinate {
   y: number;
 }
 
-export type ValueScale = ScaleLinear<number, number>;
+type ValueScale = ScaleLinear<number, number>;
 export type DateScale = (calendarDate: string) => number;
 
 export function createValueScale(points: readonly ValuePoint[], plotHeight: number): ValueScale {
@@ -42,8 +42,11 @@ export function getCoordinates(
   return points.map(({ date, value }) => ({ x: dateScale(date), y: valueScale(Number(value)) }));
 }
 
-/** Returns at least two round values. d3 treats the count as a hint, and can return one tick for three. */
-export function getValueTicks(valueScale: ValueScale): number[] {
-  const ticks = valueScale.ticks(VALUE_TICK_COUNT);
-  return ticks.length > 1 ? ticks : valueScale.ticks(VALUE_TICK_COUNT + 1);
+/** Returns a value scale that is extended to round values, so that its first and last ticks enclose the line. */
+export function createValueAxis(
+  points: readonly ValuePoint[],
+  plotHeight: number,
+): { valueScale: ValueScale; ticks: number[] } {
+  const valueScale = createValueScale(points, plotHeight).nice(VALUE_TICK_COUNT);
+  return { valueScale, ticks: valueScale.ticks(VALUE_TICK_COUNT) };
 }

@@ -1,16 +1,11 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useMoneyFormatter } from '../../contexts/AmountMaskContext';
+import { useIsAmountMasked } from '../../contexts/AmountMaskContext';
 import type { ValuePoint } from '../../services/api/api.generated';
+import { formatMoney } from '../../utils/money';
 import { estimateMaxLabelWidth, listDateLabels, type AxisLabel } from './axisLabels';
-import {
-  createDateScale,
-  createValueScale,
-  getCoordinates,
-  getValueTicks,
-  type Coordinate,
-} from './lineGeometry';
+import { createDateScale, createValueAxis, getCoordinates, type Coordinate } from './lineGeometry';
 
 export const VALUATION_PLOT_HEIGHT = 168;
 
@@ -30,11 +25,12 @@ export function useValuationLayout(
   chartWidth: number,
 ): ValuationLayout {
   const { fontScale } = useWindowDimensions();
-  const formatMoney = useMoneyFormatter();
+  const isMasked = useIsAmountMasked();
 
   return useMemo(() => {
-    const valueScale = createValueScale(points, VALUATION_PLOT_HEIGHT);
-    const valueLabels = getValueTicks(valueScale).map((tick) => ({
+    const { valueScale, ticks } = createValueAxis(points, VALUATION_PLOT_HEIGHT);
+    // Grid lines at round values would hint at a masked amount, so they go with their labels.
+    const valueLabels = (isMasked ? [] : ticks).map((tick) => ({
       text: formatMoney(String(tick), currency, { notation: 'compact' }),
       position: valueScale(tick),
     }));
@@ -52,5 +48,5 @@ export function useValuationLayout(
         dateScale,
       ),
     };
-  }, [points, currency, chartWidth, fontScale, formatMoney]);
+  }, [points, currency, chartWidth, fontScale, isMasked]);
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ColorSwatch } from '../../../components/common/ColorSwatch';
 import { MoneyText } from '../../../components/common/MoneyText';
 import { GroupLabel } from '../../../components/lists/GroupLabel';
 import { ASSET_CLASSES } from '../../../constants/assetClasses';
-import { useTheme } from '../../../contexts/ThemeContext';
 import type { AllocationSlice } from '../../../services/api/api.generated';
 import { formatPercent } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -23,12 +22,11 @@ export function AssetClassLabel({
   hasSubtotal,
   isFirst,
 }: AssetClassLabelProps): ReactElement {
-  const { colors } = useTheme();
   const { label, color } = ASSET_CLASSES[slice.assetClass];
   return (
     <GroupLabel
       label={joinDetails(label, hasSubtotal && slice.percent !== null && formatPercent(slice.percent))}
-      leading={<View style={[styles.swatch, { backgroundColor: colors[color] }]} />}
+      leading={<ColorSwatch color={color} />}
       trailing={
         hasSubtotal && (
           <MoneyText
@@ -44,7 +42,3 @@ export function AssetClassLabel({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 10, height: 10, borderRadius: 3 },
-});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BarRow } from '../../../components/charts/BarRow';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { BarRow } from '../../../components/lists/BarRow';
 import { SPACING } from '../../../constants/layout';
 import type { MaturityYear } from '../../../services/api/api.generated';
 

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../../constants/colors';
+import { useTheme } from '../../contexts/ThemeContext';
+
+export function ColorSwatch({ color }: { color: ColorName }): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.swatch, { backgroundColor: colors[color] }]} />;
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});
