@@ -4,6 +4,7 @@ import type {
   AllocationSlice,
   Dashboard,
   Maturity,
+  MaturityList,
   MonthlyReturn,
   PortfolioSummary,
   ValuationHistory,
@@ -59,6 +60,15 @@ export function createMaturity(overrides: Partial<Maturity> = {}): Maturity {
     currency: 'GBP',
     amountLocal: '250000.00',
     amount: '250000.00',
+    ...overrides,
+  };
+}
+
+export function createMaturityList(overrides: Partial<MaturityList> = {}): MaturityList {
+  return {
+    reportingCurrency: 'GBP',
+    items: [createMaturity()],
+    ladder: [{ year: 2027, amount: '250000.00' }],
     ...overrides,
   };
 }

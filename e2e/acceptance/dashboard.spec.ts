@@ -1,42 +1,37 @@
 import { expect } from '@playwright/test';
 import { format, parseISO, subMonths } from 'date-fns';
 
-import { signIn } from '../support/app';
-import { createClient } from '../support/clients';
+import { openTab } from '../support/app';
+import { getLineChart, openPortfolio, signInWithPortfolio } from '../support/dashboard';
 import { getRelativeDate } from '../support/dates';
-import { importPortfolio } from '../support/importPortfolio';
 import { test } from '../support/test';
 
 const SNAPSHOT_COUNT = 400;
+const PERIOD_COUNT = 7;
 const DATE_PATTERN = 'd MMM yyyy';
 
 /** Opens the charts of a portfolio that gained £100 on each of the 400 days up to yesterday. */
 async function openPortfolioCharts(page) {
-  const client = await createClient();
-  await importPortfolio(client, {
+  await signInWithPortfolio(page, {
     holdings: [{ market_value_local: '140000.00' }],
     snapshots: Array.from({ length: SNAPSHOT_COUNT }, (_, index) => ({
       date: getRelativeDate(-1 - index),
       value_base: 140_000 - 100 * index,
     })),
   });
-  await signIn(page, client);
-  await page.getByRole('button', { name: /Global Growth/ }).click();
-  await page.getByRole('tab', { name: 'Charts' }).click();
-  return page.getByRole('slider', { name: /^Value over time/ });
+  await openPortfolio(page);
+  await openTab(page, 'Charts');
+  return getLineChart(page);
 }
 
 test('check 4: the donut reads 60.0, 30.0 and 10.0% of a total of £100,000.00', async ({ page }) => {
-  const client = await createClient();
-  await importPortfolio(client, {
+  await signInWithPortfolio(page, {
     holdings: [
       { asset_class: 'equity', market_value_local: '60000.00' },
       { asset_class: 'fixed_income', name: 'UK Treasury 4.25% 2032', market_value_local: '30000.00' },
     ],
     cashAccounts: [{ ledger_balance: '10000.00' }],
   });
-
-  await signIn(page, client);
 
   const legend = page.getByRole('radiogroup', { name: 'Asset allocation legend' });
   await expect(legend.getByRole('radio')).toHaveText(['Equity60.0%', 'Fixed income30.0%', 'Cash10.0%']);
@@ -70,4 +65,14 @@ test('a drag on the line reads out the point where it ends', async ({ page }) =>
   });
 
   await expect(chart).toHaveAttribute('aria-valuetext', /^£100,100.00 on /);
+});
+
+test('each period is a full touch target in a window of 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const chart = await openPortfolioCharts(page);
+  await chart.waitFor();
+
+  const { width } = await page.getByRole('radiogroup', { name: 'Period' }).boundingBox();
+
+  expect(width / PERIOD_COUNT).toBeGreaterThanOrEqual(44);
 });

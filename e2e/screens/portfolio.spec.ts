@@ -3,21 +3,20 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
 import { openTab, pressButton, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { createClient } from '../support/clients';
+import { openPortfolio, signInWithPortfolio } from '../support/dashboard';
 import { getRelativeDate } from '../support/dates';
-import { importPortfolio } from '../support/importPortfolio';
 import { failRequests, goOffline, suspendRequests } from '../support/network';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Global Growth and Income Settlement for the Hartley Children';
 
-async function pressFirst(page, name, role = 'button') {
+async function pressFirstControl(page, name, role = 'button') {
   await page.getByRole(role, { name }).first().click();
 }
 
-async function openPortfolio(page, client = TEST_LOGINS.established) {
-  await signIn(page, client);
-  await pressFirst(page, /^Global Growth/);
+async function openSeededPortfolio(page) {
+  await signIn(page, TEST_LOGINS.established);
+  await openPortfolio(page);
 }
 
 async function captureWithText(page, name, text) {
@@ -26,9 +25,9 @@ async function captureWithText(page, name, text) {
 }
 
 test('holdings and maturities', async ({ page }) => {
-  await openPortfolio(page);
+  await openSeededPortfolio(page);
   await captureWithText(page, 'holdings', 'Unrealised P/L');
-  await pressFirst(page, /unrealised/);
+  await pressFirstControl(page, /unrealised/);
   await captureWithText(page, 'holding', 'Market value');
   await page.getByTestId('transaction-list').getByRole('button').nth(3).scrollIntoViewIfNeeded();
   await captureScreen(page, 'portfolio-holding-scrolled');
@@ -43,21 +42,36 @@ test('holdings and maturities', async ({ page }) => {
   await captureWithText(page, 'maturities-all', 'Maturing by year');
 });
 
+test('sorting, a bond and a closed holding', async ({ page }) => {
+  await openSeededPortfolio(page);
+  await pressFirstControl(page, 'By asset class', 'checkbox');
+  await pressFirstControl(page, /^Sort by/);
+  await captureWithText(page, 'holdings-sort-sheet', 'Largest loss');
+  await pressFirstControl(page, 'Largest loss', 'radio');
+  await captureWithText(page, 'holdings-ungrouped', 'Unrealised P/L');
+  await pressFirstControl(page, /Treasury/);
+  await captureWithText(page, 'holding-bond', 'Nominal');
+  await pressButton(page, 'Back');
+  await failRequests(page, '/portfolios/*/positions/*', 404, 'not_found');
+  await pressFirstControl(page, /^Fixed deposit/);
+  await captureWithText(page, 'holding-closed', 'no longer available');
+});
+
 test('transactions', async ({ page }) => {
-  await openPortfolio(page);
+  await openSeededPortfolio(page);
   await openTab(page, 'Transactions');
   await captureWithText(page, 'transactions', 'Dividend');
-  await pressFirst(page, /Dividend/);
+  await pressFirstControl(page, /Dividend/);
   await captureWithText(page, 'transaction', 'Value date');
   await pressButton(page, 'Close');
-  await pressFirst(page, /^Date range/);
+  await pressFirstControl(page, /^Date range/);
   await captureWithText(page, 'transactions-dates', 'Last tax year');
-  await pressFirst(page, 'Custom range', 'radio');
-  await pressFirst(page, /^To,/);
+  await pressFirstControl(page, 'Custom range', 'radio');
+  await pressFirstControl(page, /^To,/);
   await page.getByLabel('Calendar').fill(getRelativeDate(-90));
   await pressButton(page, 'Done');
   await captureWithText(page, 'transactions-reversed-range', 'on or after the From date');
-  await pressFirst(page, /^From,/);
+  await pressFirstControl(page, /^From,/);
   await page.getByLabel('Calendar').fill(getRelativeDate(-500));
   await pressButton(page, 'Done');
   await pressButton(page, 'Show transactions');
@@ -70,11 +84,13 @@ test('loading, error and offline', async ({ page }) => {
   await suspendRequests(page, '/portfolios/*/positions/*');
   await suspendRequests(page, '/portfolios/*/transactions');
   await failRequests(page, '/portfolios/*/maturities');
-  await openPortfolio(page);
-  await pressFirst(page, /unrealised/);
+  await openSeededPortfolio(page);
+  await pressFirstControl(page, /unrealised/);
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'portfolio-holding-loading');
   await pressButton(page, 'Back');
   await openTab(page, 'Transactions');
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'portfolio-transactions-loading');
   await openTab(page, 'Maturities');
   await captureWithText(page, 'error', 'Retry');
@@ -86,7 +102,7 @@ test('hidden amounts and a failed export', async ({ page }) => {
   await failRequests(page, '/portfolios/*/transactions/export');
   await signIn(page, TEST_LOGINS.established);
   await pressButton(page, 'Hide amounts');
-  await pressFirst(page, /^Global Growth/);
+  await openPortfolio(page);
   await captureWithText(page, 'holdings-hidden', 'Unrealised P/L');
   await openTab(page, 'Transactions');
   await pressButton(page, 'Export as CSV');
@@ -94,11 +110,10 @@ test('hidden amounts and a failed export', async ({ page }) => {
 });
 
 test('cash only', async ({ page }) => {
-  const client = await createClient();
-  await importPortfolio(client, {
+  await signInWithPortfolio(page, {
     cashAccounts: [{ ledger_balance: '86420.15' }, { currency: 'USD', ledger_balance: '12700' }],
   });
-  await openPortfolio(page, client);
+  await openPortfolio(page);
   await captureWithText(page, 'holdings-cash-only', 'GBP cash account');
   await openTab(page, 'Maturities');
   await captureWithText(page, 'maturities-empty', 'No upcoming maturities');
@@ -107,7 +122,6 @@ test('cash only', async ({ page }) => {
 });
 
 test('long names, large amounts and a negative total', async ({ page }) => {
-  const client = await createClient();
   const bond = {
     name: 'European Bank for Reconstruction and Development 4.125% 2027',
     asset_class: 'fixed_income',
@@ -119,18 +133,18 @@ test('long names, large amounts and a negative total', async ({ page }) => {
     cost_local: '160500000',
     maturity_date: getRelativeDate(21),
   };
-  await importPortfolio(client, {
+  await signInWithPortfolio(page, {
     name: LONG_NAME,
     holdings: [bond],
     cashAccounts: [{ ledger_balance: '-296000000' }],
     transactions: [{ type: 'withdrawal', amount: '-148000000', currency: 'CHF', description: LONG_NAME }],
   });
-  await openPortfolio(page, client);
+  await openPortfolio(page);
   await captureWithText(page, 'extreme-holdings', 'Unrealised P/L');
   await openTab(page, 'Transactions');
   await captureWithText(page, 'extreme-transactions', 'Withdrawal');
   await openTab(page, 'Maturities');
   await captureWithText(page, 'extreme-maturities', 'Maturing by year');
-  await pressFirst(page, /^European Bank/);
+  await pressFirstControl(page, /^European Bank/);
   await captureWithText(page, 'extreme-holding', 'Market value');
 });

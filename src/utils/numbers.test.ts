@@ -1,4 +1,4 @@
-import { formatPercent, formatQuantity } from './numbers';
+import { formatPercent, formatQuantity, maskNumbers } from './numbers';
 
 describe('formatPercent', () => {
   it.each([
@@ -26,5 +26,15 @@ describe('formatQuantity', () => {
     ['0.00000001', '0.00000001'],
   ])('formats %s as %s', (quantity, expected) => {
     expect(formatQuantity(quantity)).toBe(expected);
+  });
+});
+
+describe('maskNumbers', () => {
+  it.each([
+    ['Sold USD 61,000.00 at 1.08', 'Sold USD •••• at ••••'],
+    ['Gift of £5.', 'Gift of £••••.'],
+    ['Management fee', 'Management fee'],
+  ])('masks "%s" as "%s"', (text, expected) => {
+    expect(maskNumbers(text)).toBe(expected);
   });
 });

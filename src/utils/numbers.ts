@@ -33,6 +33,11 @@ export function formatPercent(percent: string | null, { isSigned = false } = {})
   return `${formatSign(value, isSigned)}${formatMagnitude(value, decimalCount)}%`;
 }
 
+/** Replaces each number in free text, with its separators, by the mask. */
+export function maskNumbers(text: string): string {
+  return text.replace(/\d+([.,]\d+)*/g, MASKED_DIGITS);
+}
+
 /** Formats a quantity unrounded and without trailing zeros: `1,200`, `10.125`. */
 export function formatQuantity(quantity: string): string {
   const value = new Big(quantity);

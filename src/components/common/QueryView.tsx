@@ -35,10 +35,13 @@ export function QueryView<Data>({
   const isOffline = useIsOffline();
   const { error, isFetching } = query;
   const data = shouldKeepPreviousData && isFetching ? query.data : query.currentData;
+  const errorCode = error === undefined || isFetching ? null : toApiError(error).code;
   // A request that the lock cancelled is sent again after PIN entry.
-  const hasFailed = error !== undefined && !isFetching && toApiError(error).code !== 'cancelled';
+  const hasFailed = errorCode !== null && errorCode !== 'cancelled';
   const retryAction = { label: 'Retry', onPress: () => query.refetch() };
 
+  // A closed holding or portfolio has no figures to keep, and no retry would restore it.
+  if (errorCode === 'not_found') return renderFailure(<StateView kind="notFound" />);
   if (data !== undefined) {
     return (
       <>

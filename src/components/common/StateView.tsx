@@ -9,7 +9,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 
-type StateKind = 'empty' | 'noMatches' | 'error' | 'offline';
+type StateKind = 'empty' | 'noMatches' | 'notFound' | 'error' | 'offline';
 
 const DEFAULTS: Record<StateKind, { icon: IconName; tone: Tone; title: string; message?: string }> = {
   empty: { icon: 'file-tray-outline', tone: 'primary', title: 'Nothing here yet' },
@@ -18,6 +18,12 @@ const DEFAULTS: Record<StateKind, { icon: IconName; tone: Tone; title: string; m
     tone: 'primary',
     title: 'No matches',
     message: 'Try a different search or fewer filters.',
+  },
+  notFound: {
+    icon: 'archive-outline',
+    tone: 'neutral',
+    title: 'This is no longer available',
+    message: 'Go back to see the latest.',
   },
   error: {
     icon: 'alert-circle-outline',

@@ -7,7 +7,7 @@ import { PercentText } from '../../components/common/PercentText';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { HISTORY_PERIOD_TEXTS } from './historyPeriods';
-import type { ReadoutProps } from './ValuationCard';
+import type { ReadoutProps } from './ValuationSection';
 
 export function CombinedReadout({ point, history }: ReadoutProps): ReactElement {
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AllocationChart } from '../../components/charts/AllocationChart';
 import { CurrencyChart } from '../../components/charts/CurrencyChart';
 import { Card } from '../../components/common/Card';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -8,7 +9,6 @@ import { MaturityRow } from '../../components/lists/MaturityRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SPACING } from '../../constants/layout';
 import type { Dashboard } from '../../services/api/api.generated';
-import { AllocationSection } from './AllocationSection';
 import { PortfolioCard } from './PortfolioCard';
 import { QuickActions } from './QuickActions';
 import { SummaryCard } from './SummaryCard';
@@ -35,7 +35,14 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
         ))}
       </View>
 
-      <AllocationSection allocation={allocation} reportingCurrency={reportingCurrency} />
+      {allocation.length > 0 && (
+        <>
+          <SectionTitle title="Asset allocation" />
+          <Card>
+            <AllocationChart allocation={allocation} currency={reportingCurrency} />
+          </Card>
+        </>
+      )}
 
       {currencyHoldings.length > 0 && (
         <>

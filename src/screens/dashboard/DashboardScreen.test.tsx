@@ -1,19 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDashboard } from '../../../test/dashboardFactories';
 import { fakeApi } from '../../../test/fakeApi';
+import { pullToRefresh } from '../../../test/pullToRefresh';
 import { renderDashboard, renderLoadedDashboard } from '../../../test/renderDashboard';
-
-const FRAME_DURATION_MS = 17;
-
-function pullToRefresh() {
-  return act(async () => {
-    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
-    // The store batches query updates until the next frame.
-    await jest.advanceTimersByTimeAsync(FRAME_DURATION_MS);
-  });
-}
 
 describe('loading', () => {
   it('shows a skeleton until the response arrives', async () => {
@@ -30,11 +20,16 @@ describe('loading', () => {
 
     expect(fakeApi.getRequests('GET /dashboard')).toHaveLength(1);
   });
+});
 
-  it('shows no total for a client without portfolios', async () => {
-    await renderLoadedDashboard({ portfolios: [], totalValue: '0.00' });
+describe('without portfolios', () => {
+  beforeEach(() => renderLoadedDashboard({ portfolios: [], totalValue: '0.00' }));
 
+  it('says that there are none', () => {
     expect(screen.getByRole('heading', { name: 'No portfolios yet' })).toBeOnTheScreen();
+  });
+
+  it('shows no total', () => {
     expect(screen.queryByTestId('total-wealth')).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/common/Card';
@@ -18,11 +19,15 @@ export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'
   const query = useCachedDashboard();
   const { areAmountsHidden, toggleAmountVisibility } = usePreferences();
 
+  // This screen stays mounted, so its totals would otherwise be older than those of the screen just left.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
   return (
     <HeroScreen
       overline={getGreeting(new Date())}
       title={query.data?.clientName ?? 'Welcome'}
-      onRefresh={query.refetch}
+      onRefresh={refetch}
       actions={
         <>
           <IconButton

@@ -1,60 +1,61 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/common/Card';
 import { QueryView } from '../../components/common/QueryView';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SPACING } from '../../constants/layout';
 import type { HistoryPeriod, ValuationHistory } from '../../services/api/api.generated';
 import type { QueryResult } from '../../types/queryResult';
+import { AllocationSection, type AllocationQuery } from './AllocationSection';
 import { HistorySkeleton } from './HistorySkeleton';
-import { PeriodChips } from './PeriodChips';
-import { ValuationCard, type ReadoutProps } from './ValuationCard';
+import { PeriodCard } from './PeriodCard';
+import { ValuationSection, type ReadoutProps } from './ValuationSection';
 
 interface HistoryViewProps {
-  query: QueryResult<ValuationHistory>;
+  historyQuery: QueryResult<ValuationHistory>;
+  allocationQuery: AllocationQuery;
   period: HistoryPeriod;
   onPeriodChange: (period: HistoryPeriod) => void;
-  onRefresh: () => unknown;
   Readout: ComponentType<ReadoutProps>;
-  /** Renders the sections below the valuation line. */
+  /** Renders the sections between the valuation line and the allocation. */
   children: (history: ValuationHistory) => ReactNode;
 }
 
 /** The history of one period, led by its valuation line, or its loading, error or offline state. */
 export function HistoryView({
-  query,
+  historyQuery,
+  allocationQuery,
   period,
   onPeriodChange,
-  onRefresh,
   Readout,
   children,
 }: HistoryViewProps): ReactElement {
-  const periodChips = <PeriodChips value={period} onChange={onPeriodChange} />;
-  const hasLoadedAnyPeriod = query.data !== undefined;
+  const hasLoadedAnyPeriod = historyQuery.data !== undefined;
 
   return (
     <QueryView
-      query={query}
+      query={historyQuery}
       shouldKeepPreviousData
-      skeleton={<HistorySkeleton />}
+      skeleton={<HistorySkeleton period={period} onPeriodChange={onPeriodChange} />}
       errorTitle="We couldn’t load your charts"
       renderFailure={(stateView) => (
         <>
-          {hasLoadedAnyPeriod && <Card style={styles.chipsCard}>{periodChips}</Card>}
+          {hasLoadedAnyPeriod && (
+            <View style={styles.gutter}>
+              <PeriodCard period={period} onPeriodChange={onPeriodChange} />
+            </View>
+          )}
           {stateView}
         </>
       )}
     >
       {(history) => (
-        <ScrollContent onRefresh={onRefresh}>
-          <ValuationCard
-            history={history}
-            Readout={Readout}
-            isLoading={history.period !== period}
-            footer={periodChips}
-          />
+        <ScrollContent onRefresh={() => Promise.all([historyQuery.refetch(), allocationQuery.refetch()])}>
+          <PeriodCard period={period} onPeriodChange={onPeriodChange}>
+            <ValuationSection history={history} Readout={Readout} isLoading={history.period !== period} />
+          </PeriodCard>
           {children(history)}
+          <AllocationSection query={allocationQuery} />
         </ScrollContent>
       )}
     </QueryView>
@@ -62,5 +63,5 @@ export function HistoryView({
 }
 
 const styles = StyleSheet.create({
-  chipsCard: { margin: SPACING.lg, marginBottom: 0, paddingTop: 0 },
+  gutter: { padding: SPACING.lg, paddingBottom: 0 },
 });

@@ -24,7 +24,7 @@ async function renderLoadedScreen(overrides = {}) {
     createValuationHistory({ period: params.period, ...overrides }),
   );
   renderScreen();
-  await screen.findByRole('radio', { name: '1Y' });
+  await screen.findByRole('img', { name: /^Asset allocation/ });
 }
 
 function pressPeriod(name) {

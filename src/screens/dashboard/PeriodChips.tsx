@@ -3,24 +3,24 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
-import { RADIUS, SPACING } from '../../constants/layout';
+import { RADIUS } from '../../constants/layout';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { HistoryPeriod } from '../../services/api/api.generated';
 import { HISTORY_PERIOD_TEXTS, HISTORY_PERIODS } from './historyPeriods';
 
-interface PeriodChipsProps {
-  value: HistoryPeriod;
-  onChange: (period: HistoryPeriod) => void;
+export interface PeriodChipsProps {
+  period: HistoryPeriod;
+  onPeriodChange: (period: HistoryPeriod) => void;
 }
 
-export function PeriodChips({ value, onChange }: PeriodChipsProps): ReactElement {
+export function PeriodChips({ period: selectedPeriod, onPeriodChange }: PeriodChipsProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Period" style={styles.row}>
       {HISTORY_PERIODS.map((period) => {
         const { label, phrase } = HISTORY_PERIOD_TEXTS[period];
-        const isSelected = period === value;
+        const isSelected = period === selectedPeriod;
         return (
           <Touchable
             key={period}
@@ -28,7 +28,7 @@ export function PeriodChips({ value, onChange }: PeriodChipsProps): ReactElement
             aria-checked={isSelected}
             aria-label={label}
             accessibilityHint={`Shows performance ${phrase}`}
-            onPress={() => onChange(period)}
+            onPress={() => onPeriodChange(period)}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
@@ -49,17 +49,10 @@ export function PeriodChips({ value, onChange }: PeriodChipsProps): ReactElement
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The row takes up the card's padding, and the seven targets share its width.
-  row: {
-    flexDirection: 'row',
-    marginTop: SPACING.sm,
-    marginBottom: -SPACING.sm,
-    marginHorizontal: -SPACING.md,
-  },
-  target: { flex: 1, minWidth: 0, alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  target: { flex: 1, alignItems: 'center' },
   chip: {
-    width: '100%',
-    maxWidth: 42,
+    width: 42,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',

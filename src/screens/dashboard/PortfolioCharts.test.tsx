@@ -1,29 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { adjustChart } from '../../../test/chartGestures';
-import {
-  createAllocation,
-  createPortfolioSummary,
-  createValuationHistory,
-} from '../../../test/dashboardFactories';
+import { createValuationHistory } from '../../../test/dashboardFactories';
 import { fakeApi } from '../../../test/fakeApi';
+import { createPositionList } from '../../../test/portfolioFactories';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { PortfolioCharts } from './PortfolioCharts';
 
-async function renderCharts(options = {}) {
+const POSITIONS_ROUTE = 'GET /portfolios/portfolio-1/positions';
+
+beforeEach(() => {
   fakeApi.stubResponse('GET /portfolios/portfolio-1/snapshots', ({ params }) =>
     createValuationHistory({ period: params.period }),
   );
-  fakeApi.stubResponse('GET /portfolios/portfolio-1/positions', {
-    reportingCurrency: 'GBP',
-    asOf: null,
-    portfolio: createPortfolioSummary(),
-    allocation: createAllocation(),
-    items: [],
-    cashAccounts: [],
-  });
+});
+
+async function renderCharts(options = {}) {
+  fakeApi.stubResponse(POSITIONS_ROUTE, createPositionList());
   renderWithProviders(<PortfolioCharts portfolioId="portfolio-1" />, options);
-  await screen.findByRole('heading', { name: 'Asset allocation' });
+  await screen.findByRole('img', { name: /^Asset allocation/ });
 }
 
 it('shows the latest value and the return over one year', async () => {
@@ -58,4 +53,15 @@ it('shows no amount while amounts are hidden', async () => {
   await renderCharts({ areAmountsHidden: true });
 
   expect(screen.queryByText(/£\d/)).toBeNull();
+});
+
+it('loads the allocation on Retry after its request fails', async () => {
+  fakeApi.stubError(POSITIONS_ROUTE);
+  renderWithProviders(<PortfolioCharts portfolioId="portfolio-1" />);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  fakeApi.stubResponse(POSITIONS_ROUTE, createPositionList());
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('img', { name: /^Asset allocation/ })).toBeOnTheScreen();
 });

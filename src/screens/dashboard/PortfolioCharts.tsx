@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { useGetPortfolioHistoryQuery, useListPositionsQuery } from '../../services/api/api.generated';
-import { AllocationSection } from './AllocationSection';
 import { ChangeBreakdownSection } from './ChangeBreakdownSection';
 import { DEFAULT_HISTORY_PERIOD } from './historyPeriods';
 import { HistoryView } from './HistoryView';
@@ -12,26 +11,20 @@ import { ReturnsCard } from './ReturnsCard';
 export function PortfolioCharts({ portfolioId }: { portfolioId: string }): ReactElement {
   const [period, setPeriod] = useState(DEFAULT_HISTORY_PERIOD);
   const historyQuery = useGetPortfolioHistoryQuery({ id: portfolioId, period });
-  const { currentData: positions, refetch: refetchPositions } = useListPositionsQuery(portfolioId);
+  const positionsQuery = useListPositionsQuery(portfolioId);
 
   return (
     <HistoryView
-      query={historyQuery}
+      historyQuery={historyQuery}
+      allocationQuery={positionsQuery}
       period={period}
       onPeriodChange={setPeriod}
-      onRefresh={() => Promise.all([historyQuery.refetch(), refetchPositions()])}
       Readout={PortfolioReadout}
     >
       {(history) => (
         <>
           <ReturnsCard history={history} />
           <ChangeBreakdownSection history={history} />
-          {positions && (
-            <AllocationSection
-              allocation={positions.allocation}
-              reportingCurrency={positions.reportingCurrency}
-            />
-          )}
         </>
       )}
     </HistoryView>

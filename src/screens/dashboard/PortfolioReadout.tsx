@@ -7,7 +7,7 @@ import { PercentText } from '../../components/common/PercentText';
 import { SPACING } from '../../constants/layout';
 import { formatDate } from '../../utils/dates';
 import { HISTORY_PERIOD_TEXTS } from './historyPeriods';
-import type { ReadoutProps } from './ValuationCard';
+import type { ReadoutProps } from './ValuationSection';
 
 export function PortfolioReadout({ point, history }: ReadoutProps): ReactElement {
   return (

@@ -57,5 +57,14 @@ it('says when the position has been closed', async () => {
 
   renderPortfolioScreen('HoldingDetail');
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'This is no longer available' })).toBeOnTheScreen();
+});
+
+it('offers no Retry for a closed position', async () => {
+  fakeApi.stubError(POSITION_ROUTE, 404, { code: 'not_found' });
+
+  renderPortfolioScreen('HoldingDetail');
+
+  await screen.findByRole('heading', { name: 'This is no longer available' });
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });

@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMaturity } from '../../../test/dashboardFactories';
+import { createMaturityList } from '../../../test/dashboardFactories';
 import { fakeApi } from '../../../test/fakeApi';
 import { pressControl, renderPortfolioScreen } from '../../../test/renderPortfolioScreen';
 
-const MATURITIES = {
-  reportingCurrency: 'GBP',
-  items: [createMaturity()],
-  ladder: [{ year: 2027, amount: '250000.00' }],
-};
-
-beforeEach(() => fakeApi.stubResponse('GET /maturities', MATURITIES));
+beforeEach(() => fakeApi.stubResponse('GET /maturities', createMaturityList()));
 
 it.each([
   ['total of a year', '£250k'],
@@ -31,7 +25,7 @@ it('opens the holding of a maturity', async () => {
 });
 
 it('says when nothing is due to mature', async () => {
-  fakeApi.stubResponse('GET /maturities', { ...MATURITIES, items: [], ladder: [] });
+  fakeApi.stubResponse('GET /maturities', createMaturityList({ items: [], ladder: [] }));
 
   renderPortfolioScreen('Maturities');
 
@@ -39,7 +33,7 @@ it('says when nothing is due to mature', async () => {
 });
 
 it('omits the portfolio’s name within that portfolio', async () => {
-  fakeApi.stubResponse('GET /portfolios/portfolio-1/maturities', MATURITIES);
+  fakeApi.stubResponse('GET /portfolios/portfolio-1/maturities', createMaturityList());
   renderPortfolioScreen('PortfolioDetail');
 
   await pressControl('tab', 'Maturities');

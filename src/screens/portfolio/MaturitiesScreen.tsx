@@ -14,6 +14,7 @@ export function MaturitiesScreen({ navigation }: DashboardScreenProps<'Maturitie
       <MaturitiesView
         query={query}
         hasPortfolioNames
+        onRefresh={query.refetch}
         onOpen={({ portfolioId, instrumentId }) =>
           navigation.navigate('HoldingDetail', { portfolioId, instrumentId })
         }

@@ -61,7 +61,11 @@ export function PortfolioDetailScreen({
         />
       )}
       {segment === 'maturities' && (
-        <MaturitiesSegment portfolioId={portfolioId} onOpenHolding={openHolding} />
+        <MaturitiesSegment
+          portfolioId={portfolioId}
+          onOpenHolding={openHolding}
+          onRefreshHeader={positionsQuery.refetch}
+        />
       )}
       {segment === 'transactions' && (
         <TransactionsSegment
@@ -70,6 +74,7 @@ export function PortfolioDetailScreen({
           currentDate={dashboard?.currentDate}
           filter={transactionFilter}
           onFilterChange={setTransactionFilter}
+          onRefreshHeader={positionsQuery.refetch}
         />
       )}
       {segment === 'charts' && <PortfolioCharts portfolioId={portfolioId} />}

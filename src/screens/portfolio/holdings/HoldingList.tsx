@@ -28,6 +28,7 @@ export function HoldingList({
   onRefresh,
 }: HoldingListProps): ReactElement {
   const { allocation, reportingCurrency, asOf } = positions;
+  const hasBonds = allocation.some(({ assetClass }) => assetClass === 'fixed_income');
   const { isGrouped, order } = options;
   const search = useDeferredValue(options.search ?? '');
 
@@ -87,6 +88,7 @@ export function HoldingList({
         asOf === null ? null : (
           <AppText variant="caption" color="textMuted" align="center" style={styles.footer}>
             Values in {reportingCurrency} as of {formatDate(asOf, 'dateTime')}
+            {hasBonds && '\nBond values include accrued interest'}
           </AppText>
         )
       }

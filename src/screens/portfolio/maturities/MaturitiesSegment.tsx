@@ -6,15 +6,21 @@ import { MaturitiesView } from './MaturitiesView';
 interface MaturitiesSegmentProps {
   portfolioId: string;
   onOpenHolding: (instrumentId: string) => void;
+  onRefreshHeader: () => unknown;
 }
 
-export function MaturitiesSegment({ portfolioId, onOpenHolding }: MaturitiesSegmentProps): ReactElement {
+export function MaturitiesSegment({
+  portfolioId,
+  onOpenHolding,
+  onRefreshHeader,
+}: MaturitiesSegmentProps): ReactElement {
   const query = useListPortfolioMaturitiesQuery(portfolioId);
   return (
     <MaturitiesView
       query={query}
       hasPortfolioNames={false}
       onOpen={({ instrumentId }) => onOpenHolding(instrumentId)}
+      onRefresh={() => Promise.all([query.refetch(), onRefreshHeader()])}
     />
   );
 }

@@ -14,9 +14,15 @@ interface MaturitiesViewProps {
   query: QueryResult<MaturityList>;
   hasPortfolioNames: boolean;
   onOpen: (maturity: Maturity) => void;
+  onRefresh: () => unknown;
 }
 
-export function MaturitiesView({ query, hasPortfolioNames, onOpen }: MaturitiesViewProps): ReactElement {
+export function MaturitiesView({
+  query,
+  hasPortfolioNames,
+  onOpen,
+  onRefresh,
+}: MaturitiesViewProps): ReactElement {
   function renderMaturities({ items, ladder, reportingCurrency }: MaturityList): ReactElement {
     if (items.length === 0) {
       return (
@@ -42,7 +48,7 @@ export function MaturitiesView({ query, hasPortfolioNames, onOpen }: MaturitiesV
             onPress={() => onOpen(maturity)}
           />
         )}
-        onRefresh={query.refetch}
+        onRefresh={onRefresh}
       />
     );
   }

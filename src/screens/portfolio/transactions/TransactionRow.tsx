@@ -9,7 +9,8 @@ import type { Transaction } from '../../../services/api/api.generated';
 import { formatDate } from '../../../utils/dates';
 import { formatMagnitude } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
-import { getTransactionTitle, TRANSACTION_TYPES } from './transactionTypes';
+import { TRANSACTION_TYPES } from './transactionTypes';
+import { useTransactionTexts } from './useTransactionTexts';
 
 /** In a holding's list the instrument is known, so a row leads with what happened. */
 export type TransactionScope = 'portfolio' | 'holding';
@@ -22,6 +23,7 @@ interface TransactionRowProps {
 
 export function TransactionRow({ transaction, scope, onPress }: TransactionRowProps): ReactElement {
   const maskFigure = useFigureMask();
+  const { title } = useTransactionTexts(transaction);
   const { type, quantity, tradeDate, amount, currency } = transaction;
   const { label, icon, tone } = TRANSACTION_TYPES[type];
 
@@ -31,10 +33,7 @@ export function TransactionRow({ transaction, scope, onPress }: TransactionRowPr
   const texts =
     scope === 'holding'
       ? { title: action, subtitle: formatDate(tradeDate) }
-      : {
-          title: getTransactionTitle(transaction),
-          subtitle: joinDetails(action, formatDate(tradeDate, 'dayMonth')),
-        };
+      : { title, subtitle: joinDetails(action !== title && action, formatDate(tradeDate, 'dayMonth')) };
 
   return (
     <ListRow

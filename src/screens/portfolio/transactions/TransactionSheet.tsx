@@ -12,7 +12,8 @@ import { useFigureMask } from '../../../contexts/AmountMaskContext';
 import type { Transaction } from '../../../services/api/api.generated';
 import { formatDate } from '../../../utils/dates';
 import { formatQuantity } from '../../../utils/numbers';
-import { getTransactionTitle, TRANSACTION_TYPES } from './transactionTypes';
+import { TRANSACTION_TYPES } from './transactionTypes';
+import { useTransactionTexts } from './useTransactionTexts';
 
 interface TransactionSheetProps {
   transaction: Transaction;
@@ -21,9 +22,9 @@ interface TransactionSheetProps {
 
 export function TransactionSheet({ transaction, onClose }: TransactionSheetProps): ReactElement {
   const maskFigure = useFigureMask();
-  const { description, quantity, isin } = transaction;
+  const { title, description } = useTransactionTexts(transaction);
+  const { quantity, isin } = transaction;
   const { label, icon, tone } = TRANSACTION_TYPES[transaction.type];
-  const title = getTransactionTitle(transaction);
 
   return (
     <BottomSheet isOpen title={label} onClose={onClose}>

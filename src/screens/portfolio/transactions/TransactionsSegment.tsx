@@ -25,6 +25,7 @@ interface TransactionsSegmentProps {
   currentDate: string | undefined;
   filter: TransactionFilter;
   onFilterChange: (filter: TransactionFilter) => void;
+  onRefreshHeader: () => unknown;
 }
 
 export function TransactionsSegment({
@@ -33,6 +34,7 @@ export function TransactionsSegment({
   currentDate,
   filter,
   onFilterChange,
+  onRefreshHeader,
 }: TransactionsSegmentProps): ReactElement {
   const isOffline = useIsOffline();
   const { shareDownload, isSharing } = useShareDownload();
@@ -65,7 +67,7 @@ export function TransactionsSegment({
           scope="portfolio"
           transactions={transactions}
           nextPage={query.nextPage}
-          onRefresh={query.refetch}
+          onRefresh={() => Promise.all([query.refetch(), onRefreshHeader()])}
         />
       );
     }

@@ -1,6 +1,6 @@
 import type { IconName } from '../../../components/common/Icon';
 import type { Tone } from '../../../constants/colors';
-import type { Transaction, TransactionType } from '../../../services/api/api.generated';
+import type { TransactionType } from '../../../services/api/api.generated';
 
 export const TRANSACTION_TYPES: {
   [Type in TransactionType]: { value: Type; label: string; icon: IconName; tone: Tone };
@@ -15,7 +15,3 @@ export const TRANSACTION_TYPES: {
   fx: { value: 'fx', label: 'Foreign exchange', icon: 'swap-horizontal-outline', tone: 'primary' },
   maturity: { value: 'maturity', label: 'Maturity', icon: 'calendar-outline', tone: 'primary' },
 };
-
-export function getTransactionTitle({ instrumentName, description, type }: Transaction): string {
-  return instrumentName ?? description ?? TRANSACTION_TYPES[type].label;
-}

@@ -1,8 +1,7 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ValuationChart } from '../../components/charts/ValuationChart';
-import { Card } from '../../components/common/Card';
 import { StateView } from '../../components/common/StateView';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ValuationHistory, ValuePoint } from '../../services/api/api.generated';
@@ -13,19 +12,18 @@ export interface ReadoutProps {
   history: ValuationHistory;
 }
 
-interface ValuationCardProps {
+interface ValuationSectionProps {
   history: ValuationHistory;
   Readout: ComponentType<ReadoutProps>;
   /** Whether `history` is the previous period's, shown until the selected one has loaded. */
   isLoading: boolean;
-  footer: ReactNode;
 }
 
-export function ValuationCard({ history, Readout, isLoading, footer }: ValuationCardProps): ReactElement {
+export function ValuationSection({ history, Readout, isLoading }: ValuationSectionProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <Card>
+    <>
       {history.points.length === 0 ? (
         <StateView
           kind="empty"
@@ -45,8 +43,7 @@ export function ValuationCard({ history, Readout, isLoading, footer }: Valuation
           <ActivityIndicator color={colors.primary} accessible accessibilityLabel="Loading the period" />
         </View>
       )}
-      {footer}
-    </Card>
+    </>
   );
 }
 
