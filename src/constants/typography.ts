@@ -21,5 +21,5 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The font scale limit of text in fixed bars, which would otherwise leave no room for the content. */
+/** The font scale limit of titles and of text in fixed bars, which would otherwise leave no room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;

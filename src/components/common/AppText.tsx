@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
-import { FONTS, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { BAR_MAX_FONT_SCALE, FONTS, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 
 export const MAX_FONT_SCALE = 2;
@@ -26,9 +26,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  // At a larger scale, one word of a title can be wider than a small phone.
+  const isTitle = variant === 'heading' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? BAR_MAX_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],

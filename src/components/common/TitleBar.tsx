@@ -29,7 +29,6 @@ export function TitleBar({ title, overline, actions }: TitleBarProps): ReactElem
           variant={overline === undefined ? 'title' : 'heading'}
           color="onGradient"
           style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {title}
         </AppText>

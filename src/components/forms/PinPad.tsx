@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/layout';
-import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -41,12 +40,7 @@ export function PinPad({ variant, isDisabled, onDigit, onDelete }: PinPadProps):
         onPress={() => onDigit(digit)}
         style={[keyStyle, styles[variant]]}
       >
-        <AppText
-          variant={isRound ? 'title' : 'heading'}
-          weight="regular"
-          color={color}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
+        <AppText variant={isRound ? 'title' : 'heading'} weight="regular" color={color}>
           {digit}
         </AppText>
       </Touchable>
@@ -74,7 +68,8 @@ export function PinPad({ variant, isDisabled, onDigit, onDelete }: PinPadProps):
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', justifyContent: 'center' },
   key: { alignItems: 'center' },
-  wideKey: { flex: 1, height: SIZES.button },
+  // Yoga adds growth to minWidth, so the blank key needs the same one as a Touchable.
+  wideKey: { flex: 1, minWidth: SIZES.touchTarget, height: SIZES.button },
   gradient: { borderRadius: RADIUS.pill, backgroundColor: colors.gradientControl },
   sheet: { borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted },
 }));

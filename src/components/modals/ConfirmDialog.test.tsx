@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -30,4 +31,10 @@ it('ignores a tap outside while its action runs', () => {
   fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
 
   expect(PROPS.onCancel).not.toHaveBeenCalled();
+});
+
+it('keeps its buttons outside the text that scrolls', () => {
+  renderWithProviders(<ConfirmDialog {...PROPS} />);
+
+  expect(within(screen.UNSAFE_getByType(ScrollView)).queryAllByRole('button')).toHaveLength(0);
 });

@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { DURATION_MS, RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   useAnnouncement(isOpen ? title : null);
 
   function handleClose(): void {
@@ -57,24 +59,29 @@ export function ConfirmDialog({
           exiting={FadeOut.duration(DURATION_MS.short)}
           style={styles.dialog}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <IconDisc icon={icon} tone={isDestructive ? 'negative' : 'primary'} size={64} />
-            <AppText role="heading" variant="heading" align="center" style={styles.title}>
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {!isLargeText && <IconDisc icon={icon} tone={isDestructive ? 'negative' : 'primary'} size={64} />}
+            <AppText
+              role="heading"
+              variant="heading"
+              align="center"
+              style={!isLargeText && styles.titleBelowIcon}
+            >
               {title}
             </AppText>
             <AppText color="textMuted" align="center">
               {message}
             </AppText>
-            <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-              <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
-            </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
+          </View>
         </Animated.View>
       </Backdrop>
     </Portal>
@@ -89,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     borderRadius: RADIUS.sheet,
   },
-  content: { alignItems: 'center', padding: SPACING.xl },
-  title: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
-  buttons: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.xl },
+  content: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
+  titleBelowIcon: { marginTop: SPACING.sm },
+  buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },
 }));
