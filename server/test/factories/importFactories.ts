@@ -6,17 +6,48 @@ import { createSignedInClient, createStaffMember } from './accessFactories.js';
 export const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [4, 5, 6, 7].map((day) => `2027-01-0${day}`);
 
 const DEFAULT_ROW_BY_FILE = {
-  portfolios: { portfolio_id: 'P1', client_number: '004217', name: 'Global Growth', base_currency: 'GBP', mandate: 'advisory' },
+  portfolios: {
+    portfolio_id: 'P1',
+    client_number: '004217',
+    name: 'Global Growth',
+    base_currency: 'GBP',
+    mandate: 'advisory',
+  },
   instruments: { instrument_id: 'I1', name: 'Alder plc', asset_class: 'equity', currency: 'GBP' },
-  positions: { portfolio_id: 'P1', instrument_id: 'I1', quantity: '100', price: '10', price_date: MONDAY, market_value_local: '1000', cost_local: '900' },
-  cash_accounts: { account_id: 'A1', portfolio_id: 'P1', currency: 'GBP', ledger_balance: '5000', iban_or_account: '20004417' },
-  transactions: { transaction_id: 'T1', portfolio_id: 'P1', type: 'deposit', trade_date: TUESDAY, value_date: TUESDAY, amount: '1000', currency: 'GBP' },
+  positions: {
+    portfolio_id: 'P1',
+    instrument_id: 'I1',
+    quantity: '100',
+    price: '10',
+    price_date: MONDAY,
+    market_value_local: '1000',
+    cost_local: '900',
+  },
+  cash_accounts: {
+    account_id: 'A1',
+    portfolio_id: 'P1',
+    currency: 'GBP',
+    ledger_balance: '5000',
+    iban_or_account: '20004417',
+  },
+  transactions: {
+    transaction_id: 'T1',
+    portfolio_id: 'P1',
+    type: 'deposit',
+    trade_date: TUESDAY,
+    value_date: TUESDAY,
+    amount: '1000',
+    currency: 'GBP',
+  },
   snapshots: { portfolio_id: 'P1', date: MONDAY, value_base: '5000', net_flows_base: '0' },
   fx_rates: { date: MONDAY, currency: 'GBP', per_eur: '0.85' },
 };
 
 /** 1 USD is 0.80 GBP from Monday on. */
-export const RATES = [{ currency: 'GBP', per_eur: '0.88' }, { currency: 'USD', per_eur: '1.10' }];
+export const RATES = [
+  { currency: 'GBP', per_eur: '0.88' },
+  { currency: 'USD', per_eur: '1.10' },
+];
 
 /** Builds a file from rows that give only the cells in which they differ from the default row. */
 function buildCsv(file, rowOverrides) {
@@ -32,7 +63,11 @@ export async function postImport(files, { businessDate = MONDAY, ...fields } = {
     .post('/admin/imports')
     .field({ businessDate, extractedAt: `${businessDate}T18:00:00Z`, ...fields });
   for (const [file, content] of Object.entries(files)) {
-    request.attach(file, Buffer.from(Array.isArray(content) ? buildCsv(file, content) : content), `${file}.csv`);
+    request.attach(
+      file,
+      Buffer.from(Array.isArray(content) ? buildCsv(file, content) : content),
+      `${file}.csv`,
+    );
   }
   return request;
 }

@@ -1,13 +1,22 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { createImportedPayer, importFiles, readColumn, THURSDAY } from '../../../test/factories/importFactories.js';
+import {
+  createImportedPayer,
+  importFiles,
+  readColumn,
+  THURSDAY,
+} from '../../../test/factories/importFactories.js';
 import { createClient, PIN } from '../../../test/factories/accessFactories.js';
 import { createPayment } from '../../../test/factories/paymentFactories.js';
 import { requestAs } from '../../../test/testApp.js';
 import { pool } from '../../../test/testDatabase.js';
 import { runInTransaction } from '../../database/runInTransaction.js';
 
-const NIGHT_FILES = { portfolios: [{ name: 'Renamed' }, { portfolio_id: 'P2' }], positions: [{}], cash_accounts: [{ ledger_balance: '7000' }] };
+const NIGHT_FILES = {
+  portfolios: [{ name: 'Renamed' }, { portfolio_id: 'P2' }],
+  positions: [{}],
+  cash_accounts: [{ ledger_balance: '7000' }],
+};
 /** Stops an import after it has written portfolios and positions. */
 const SNAPSHOTS_LOCK_SQL = 'LOCK valuation_snapshots IN SHARE MODE';
 /** The lock that an import on another server instance holds. */
@@ -17,9 +26,7 @@ const BLOCKED_CONNECTIONS_SQL = `pg_stat_activity WHERE datname = current_databa
 const startImport = (files, fields = {}) => importFiles(files, { businessDate: THURSDAY, ...fields });
 
 async function countBlockedConnections() {
-  const { rowCount } = await pool.query(
-    `SELECT FROM ${BLOCKED_CONNECTIONS_SQL}`,
-  );
+  const { rowCount } = await pool.query(`SELECT FROM ${BLOCKED_CONNECTIONS_SQL}`);
   return rowCount;
 }
 
@@ -38,7 +45,11 @@ describe('during an import', () => {
   it('shows a client the figures from before it', async () => {
     const { client } = await createImportedPayer();
 
-    const { result } = await runDuringImports(SNAPSHOTS_LOCK_SQL, () => [startImport(NIGHT_FILES)], () => requestAs(client).get('/dashboard'));
+    const { result } = await runDuringImports(
+      SNAPSHOTS_LOCK_SQL,
+      () => [startImport(NIGHT_FILES)],
+      () => requestAs(client).get('/dashboard'),
+    );
 
     expect(result.body.totalValue).toBe('5000.00');
   });
@@ -46,9 +57,14 @@ describe('during an import', () => {
   it('lets a client pay', async () => {
     const payer = await createImportedPayer();
     const draft = await createPayment(payer, { status: 'draft' });
-    const submitPayment = () => requestAs(payer.client).post(`/payments/${draft.id}/submit`).send({ pin: PIN });
+    const submitPayment = () =>
+      requestAs(payer.client).post(`/payments/${draft.id}/submit`).send({ pin: PIN });
 
-    const { result } = await runDuringImports(SNAPSHOTS_LOCK_SQL, () => [startImport(NIGHT_FILES)], submitPayment);
+    const { result } = await runDuringImports(
+      SNAPSHOTS_LOCK_SQL,
+      () => [startImport(NIGHT_FILES)],
+      submitPayment,
+    );
 
     expect(result.body.status).toBe('submitted');
   });
@@ -67,7 +83,8 @@ describe('during an import', () => {
 describe('an import that loses its database connection', () => {
   async function interruptImport() {
     await createImportedPayer();
-    const closeConnection = () => pool.query(`SELECT pg_terminate_backend(pid) FROM ${BLOCKED_CONNECTIONS_SQL}`);
+    const closeConnection = () =>
+      pool.query(`SELECT pg_terminate_backend(pid) FROM ${BLOCKED_CONNECTIONS_SQL}`);
     await runDuringImports(SNAPSHOTS_LOCK_SQL, () => [startImport(NIGHT_FILES)], closeConnection);
   }
 
@@ -97,7 +114,9 @@ describe('more simultaneous imports than pool connections', () => {
 
   it("waits for another instance's import on one connection", async () => {
     async function countBlockedOnceSent() {
-      await vi.waitUntil(async () => (await readColumn('staff_tokens', 'id')).length === 12, { timeout: 30_000 });
+      await vi.waitUntil(async () => (await readColumn('staff_tokens', 'id')).length === 12, {
+        timeout: 30_000,
+      });
       return countBlockedConnections();
     }
 

@@ -28,7 +28,11 @@ interface OwnerChange {
 }
 
 /** Waits for the import that any server instance is running, then puts this one's parameters in `current_import`. */
-export async function beginImport(transaction: Transaction, request: ImportRequest, today: CalendarDate): Promise<void> {
+export async function beginImport(
+  transaction: Transaction,
+  request: ImportRequest,
+  today: CalendarDate,
+): Promise<void> {
   // The pool's limits are sized for a client's request.
   await transaction.query(`
     SET LOCAL statement_timeout = '30min';
@@ -68,7 +72,11 @@ export function listCurrentOwnerChanges(transaction: Transaction): Promise<Owner
   );
 }
 
-export function listImportRecords(database: Database, beforeSequenceNumber: string | null, limit: number): Promise<ImportRecord[]> {
+export function listImportRecords(
+  database: Database,
+  beforeSequenceNumber: string | null,
+  limit: number,
+): Promise<ImportRecord[]> {
   return queryRows(
     database,
     `SELECT ${IMPORT_COLUMNS}

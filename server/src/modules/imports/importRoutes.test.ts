@@ -4,7 +4,14 @@ import { request as createHttpRequest } from 'node:http';
 import { describe, expect, it } from 'vitest';
 
 import { createClient, createStaffMember } from '../../../test/factories/accessFactories.js';
-import { createImportedClient, importFiles, postImport, RATES, readColumn, TUESDAY } from '../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  importFiles,
+  postImport,
+  RATES,
+  readColumn,
+  TUESDAY,
+} from '../../../test/factories/importFactories.js';
 import { apiUrl, requestAs } from '../../../test/testApp.js';
 import { countRows } from '../../../test/testDatabase.js';
 
@@ -20,7 +27,9 @@ const EVERY_FILE = {
 };
 
 async function getHistory(query = {}) {
-  const response = await requestAs(await createStaffMember()).get('/admin/imports').query(query);
+  const response = await requestAs(await createStaffMember())
+    .get('/admin/imports')
+    .query(query);
   return response.body;
 }
 
@@ -48,7 +57,10 @@ describe('POST /admin/imports', () => {
 
     expect(response).toMatchObject({
       status: 422,
-      body: { code: 'import_rejected', rowErrors: [{ file: 'positions', line: 2, column: 'price', value: 'ten' }] },
+      body: {
+        code: 'import_rejected',
+        rowErrors: [{ file: 'positions', line: 2, column: 'price', value: 'ten' }],
+      },
     });
   });
 
@@ -89,7 +101,11 @@ describe('POST /admin/imports', () => {
 
   it('returns 413 before it reads an upload over the limit', async () => {
     const { token } = await createStaffMember();
-    const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'multipart/form-data; boundary=x', 'Content-Length': 251_000_000 };
+    const headers = {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'multipart/form-data; boundary=x',
+      'Content-Length': 251_000_000,
+    };
     const request = createHttpRequest(`${apiUrl}/admin/imports`, { method: 'POST', headers });
 
     request.flushHeaders();
@@ -102,7 +118,9 @@ describe('POST /admin/imports', () => {
   it('refuses a value that overflows when it is converted', async () => {
     await createImportedClient({ fx_rates: [{}, { currency: 'USD', per_eur: '0.00001' }] });
 
-    const { body } = await postImport({ cash_accounts: [{ currency: 'USD', ledger_balance: '999999999999999' }] });
+    const { body } = await postImport({
+      cash_accounts: [{ currency: 'USD', ledger_balance: '999999999999999' }],
+    });
 
     expect(body.code).toBe('import_rejected');
   });
@@ -127,7 +145,10 @@ describe('dryRun', () => {
 
   it('reports the rows that would be added, changed and removed', async () => {
     const [first, second, third, fourth] = ['I1', 'I2', 'I3', 'I4'].map((id) => ({ instrument_id: id }));
-    await createImportedClient({ instruments: [first, second, third, fourth], positions: [first, second, third] });
+    await createImportedClient({
+      instruments: [first, second, third, fourth],
+      positions: [first, second, third],
+    });
     const positions = [first, { ...second, price: '11' }, { ...third, quantity: '0' }, fourth];
 
     const { files } = await importFiles({ positions }, { dryRun: true });
@@ -138,7 +159,10 @@ describe('dryRun', () => {
   it('lists the portfolios whose value would move, the largest percentage first', async () => {
     const portfolios = ['P1', 'P2', 'P3'].map((id) => ({ portfolio_id: id }));
     await createImportedClient({ portfolios, positions: portfolios });
-    const positions = ['1010', '500', '1000'].map((value, index) => ({ ...portfolios[index], market_value_local: value }));
+    const positions = ['1010', '500', '1000'].map((value, index) => ({
+      ...portfolios[index],
+      market_value_local: value,
+    }));
 
     const { largestMoves } = await importFiles({ positions }, { businessDate: TUESDAY, dryRun: true });
 
@@ -176,6 +200,10 @@ describe('import history', () => {
   it('audits every attempt', async () => {
     await attemptImports();
 
-    expect(await readColumn('audit_events', 'action')).toEqual(['import.applied', 'import.checked', 'import.rejected']);
+    expect(await readColumn('audit_events', 'action')).toEqual([
+      'import.applied',
+      'import.checked',
+      'import.rejected',
+    ]);
   });
 });

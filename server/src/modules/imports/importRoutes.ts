@@ -24,7 +24,9 @@ export function createImportRouter(context: ServerContext): Router {
       businessDate,
       extractedAt: new Date(extractedAt),
       staffName: getStaffMember(response).name,
-      filePaths: Object.fromEntries(IMPORT_FILE_NAMES.map((file) => [file, findUploadedFile(request, file)?.path])),
+      filePaths: Object.fromEntries(
+        IMPORT_FILE_NAMES.map((file) => [file, findUploadedFile(request, file)?.path]),
+      ),
       isDryRun: dryRun === 'true',
       isForced: force === 'true',
     };

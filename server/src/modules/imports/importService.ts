@@ -6,7 +6,12 @@ import type { Database } from '../../database/queries.js';
 import { runInTransaction } from '../../database/runInTransaction.js';
 import { ApiError, createValidationError, type FieldError } from '../../http/ApiError.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import { beginImport, insertCurrentImport, listImportRecords, type ImportRecord } from './importRepository.js';
+import {
+  beginImport,
+  insertCurrentImport,
+  listImportRecords,
+  type ImportRecord,
+} from './importRepository.js';
 import type { ImportDetails, ImportReport, ImportRequest } from './importTypes.js';
 import { loadFiles } from './loadFiles.js';
 import { recordImportEvents } from './recordImportEvents.js';
@@ -29,8 +34,19 @@ function assertRequestValid({ businessDate, extractedAt, filePaths }: ImportRequ
   if (fieldErrors.length > 0) throw createValidationError(fieldErrors);
 }
 
-function convertToReport({ sequenceNumber, details, extractedAt, finishedAt, ...record }: ImportRecord): ImportReport {
-  return { ...record, extractedAt: extractedAt.toISOString(), finishedAt: finishedAt.toISOString(), ...details };
+function convertToReport({
+  sequenceNumber,
+  details,
+  extractedAt,
+  finishedAt,
+  ...record
+}: ImportRecord): ImportReport {
+  return {
+    ...record,
+    extractedAt: extractedAt.toISOString(),
+    finishedAt: finishedAt.toISOString(),
+    ...details,
+  };
 }
 
 function createRejectionError({ rowErrors, rowErrorCount }: ImportDetails): ApiError {
@@ -64,7 +80,13 @@ export async function runImport(
 
     const acceptedStatus = isDryRun ? 'dry_run' : 'applied';
     const status = isRejected ? 'rejected' : acceptedStatus;
-    const record = await insertCurrentImport(transaction, { status, finishedAt: clock.now(), staffName, isForced, details });
+    const record = await insertCurrentImport(transaction, {
+      status,
+      finishedAt: clock.now(),
+      staffName,
+      isForced,
+      details,
+    });
     await recordImportEvents(transaction, record);
     return record;
   });
@@ -73,7 +95,11 @@ export async function runImport(
   return convertToReport(record);
 }
 
-export async function listImports(database: Database, cursor: string | undefined, limit: number): Promise<Page<ImportReport>> {
+export async function listImports(
+  database: Database,
+  cursor: string | undefined,
+  limit: number,
+): Promise<Page<ImportReport>> {
   const [beforeSequenceNumber = null] = decodeCursor(cursor, [(key) => /^\d{1,9}$/.test(key)]);
   const records = await listImportRecords(database, beforeSequenceNumber, limit + 1);
   const { items, nextCursor } = createPage(records, limit, ({ sequenceNumber }) => [String(sequenceNumber)]);

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { createImportedClient, createImportedPayer, importFiles, RATES, readColumn, THURSDAY } from '../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  createImportedPayer,
+  importFiles,
+  RATES,
+  readColumn,
+  THURSDAY,
+} from '../../../test/factories/importFactories.js';
 import { createPayment } from '../../../test/factories/paymentFactories.js';
 import { requestAs } from '../../../test/testApp.js';
 
@@ -56,7 +63,10 @@ describe('loaded rows', () => {
   });
 
   it('stops deducting a payment once a later extraction has the same balance', async () => {
-    await createPayment(await createImportedPayer(), { status: 'executed', bookedAt: `${THURSDAY}T16:00:00Z` });
+    await createPayment(await createImportedPayer(), {
+      status: 'executed',
+      bookedAt: `${THURSDAY}T16:00:00Z`,
+    });
 
     await importFiles({ cash_accounts: [{}] }, { businessDate: THURSDAY });
 

@@ -77,7 +77,10 @@ export async function loadFiles(
     for (const { file } of stagedFiles) await resolveDuplicates(transaction, file, errors);
     await runRowChecks(transaction, [...ID_CHECKS, ...VALUE_CHECKS, ...CURRENCY_CHANGE_CHECKS], errors);
   }
-  const changes = errors.totalCount === 0 ? await writeStagedRows(transaction, positionWriter, errors, overridableErrors) : undefined;
+  const changes =
+    errors.totalCount === 0
+      ? await writeStagedRows(transaction, positionWriter, errors, overridableErrors)
+      : undefined;
 
   const reportedErrors = changes ? overridableErrors : errors;
   const details = {

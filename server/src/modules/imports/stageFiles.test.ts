@@ -9,9 +9,11 @@ const ROW = 'I1,Société,equity,EUR';
 const CLEAN_FILE = `${HEADER}\n${ROW}\n`;
 const BAD_ROW = 'I9,Alder,bond,GBP';
 
-const readInstruments = () => readColumn('instruments', `concat_ws(',', external_id, name, asset_class, currency)`);
+const readInstruments = () =>
+  readColumn('instruments', `concat_ws(',', external_id, name, asset_class, currency)`);
 const readRates = () => readColumn('fx_rates', `concat_ws(' ', date, currency, per_eur)`);
-const buildRows = (rowCount) => Array.from({ length: rowCount }, (_value, index) => `N${index},"Société",equity,EUR\r\n`).join('');
+const buildRows = (rowCount) =>
+  Array.from({ length: rowCount }, (_value, index) => `N${index},"Société",equity,EUR\r\n`).join('');
 
 describe('reading a file', () => {
   it.each([
@@ -24,7 +26,10 @@ describe('reading a file', () => {
     ['semicolons', CLEAN_FILE.replaceAll(',', ';')],
     ['tabs', 'instrument_id\tisin\tname\tasset_class\tcurrency\nI1\t\t"Société"\tequity\tEUR'],
     ['spaces around cells', `${HEADER}\n I1 , "Société" , equity , EUR \n`],
-    ['headers in another case, spacing and order', 'CURRENCY, Asset Class ,Name,instrumentId\nEUR,equity,Société,I1'],
+    [
+      'headers in another case, spacing and order',
+      'CURRENCY, Asset Class ,Name,instrumentId\nEUR,equity,Société,I1',
+    ],
     ['extra columns', `desk,${HEADER},,\nLondon,${ROW},,\n`],
     ['empty rows', `\n${HEADER}\n\n,,,\n${ROW}\n \n`],
     ['a title above the header', `Société "A" list; 4 January, London\n\n${CLEAN_FILE}`],
@@ -54,11 +59,21 @@ describe('reading a file', () => {
     ['an unquoted delimiter', `${HEADER},isin\nI1,Alder, plc,equity,GBP,`, 2, 'unquoted delimiter'],
     ['a truncated row', `${CLEAN_FILE}I2,Alder,equ`, 3, 'incomplete'],
     ['an unclosed quote', `${CLEAN_FILE}I2,"Alder,equity,GBP\n${ROW}\n`, 3, 'quote'],
-    ['a misplaced quote', `${HEADER}\n${buildRows(500)}I2,"Al"der,equity,GBP\n${buildRows(500)}`, 502, 'quote'],
+    [
+      'a misplaced quote',
+      `${HEADER}\n${buildRows(500)}I2,"Al"der,equity,GBP\n${buildRows(500)}`,
+      502,
+      'quote',
+    ],
     ['an overlong row', `${CLEAN_FILE}${'x'.repeat(200_000)}`, 3, 'longer than'],
     ['Windows-1252 text', Buffer.from(CLEAN_FILE, 'latin1'), 2, 'UTF-8'],
     ['UTF-16 text', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le'), 1, 'UTF-8'],
-    ['two different rows for one ID', `${CLEAN_FILE}I1,Alder,equity,GBP`, 3, 'line 2 has the same instrument_id'],
+    [
+      'two different rows for one ID',
+      `${CLEAN_FILE}I1,Alder,equity,GBP`,
+      3,
+      'line 2 has the same instrument_id',
+    ],
   ])('refuses a file with %s', async (_description, instruments, line, expectedCause) => {
     const { body } = await postImport({ instruments });
 

@@ -17,7 +17,9 @@ import type { RowErrorList } from './RowErrorList.js';
 type BatchListener = (file: ImportFileName, firstLine: number) => Promise<void>;
 
 function buildStagingTableSql(file: ImportFileName): string {
-  const columns = Object.entries(FILE_FORMATS[file].columns).map(([name, { sqlType }]) => `${name} ${sqlType}`);
+  const columns = Object.entries(FILE_FORMATS[file].columns).map(
+    ([name, { sqlType }]) => `${name} ${sqlType}`,
+  );
   return `CREATE TEMPORARY TABLE staged_${file} (line integer, ${columns.join(', ')}) ON COMMIT DROP;`;
 }
 

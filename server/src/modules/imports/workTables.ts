@@ -88,7 +88,10 @@ const COMPARISON_SQL_BY_TABLE_NAME = {
     WHERE portfolio.id <> previous.id AND portfolio.user_id <> previous.user_id`,
 };
 
-async function createTemporaryTables(transaction: Transaction, sqlByTableName: Record<string, string>): Promise<void> {
+async function createTemporaryTables(
+  transaction: Transaction,
+  sqlByTableName: Record<string, string>,
+): Promise<void> {
   for (const [tableName, sql] of Object.entries(sqlByTableName)) {
     await createTemporaryTable(transaction, tableName, sql);
   }

@@ -1,7 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient } from '../../../../test/factories/accessFactories.js';
-import { createImportedClient, createImportedPayer, importFiles, MONDAY, postImport, RATES, readColumn, TUESDAY, WEDNESDAY } from '../../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  createImportedPayer,
+  importFiles,
+  MONDAY,
+  postImport,
+  RATES,
+  readColumn,
+  TUESDAY,
+  WEDNESDAY,
+} from '../../../../test/factories/importFactories.js';
 import { createPayment } from '../../../../test/factories/paymentFactories.js';
 
 describe('age guards', () => {
@@ -14,7 +24,11 @@ describe('age guards', () => {
     const files = { [file]: [{ price_date: '2026-12-31' }] };
     await createImportedClient(files);
 
-    const { body } = await postImport(files, { extractedAt: `${MONDAY}T18:00:00Z`, [field]: value, force: true });
+    const { body } = await postImport(files, {
+      extractedAt: `${MONDAY}T18:00:00Z`,
+      [field]: value,
+      force: true,
+    });
 
     expect(body.rowErrors[0].message).toMatch(new RegExp(`^${field}.* is older than the loaded`));
   });
@@ -32,7 +46,10 @@ describe('age guards', () => {
     ['businessDate', '2027-01-09'],
     ['extractedAt', '2027-01-08T10:00:01Z'],
   ])('refuses a future %s', async (field, value) => {
-    const { body } = await postImport({ fx_rates: RATES }, { extractedAt: `${MONDAY}T18:00:00Z`, [field]: value });
+    const { body } = await postImport(
+      { fx_rates: RATES },
+      { extractedAt: `${MONDAY}T18:00:00Z`, [field]: value },
+    );
 
     expect(body.fieldErrors).toMatchObject([{ field, code: 'in_future' }]);
   });
@@ -81,7 +98,13 @@ describe('vanishing positions', () => {
 
 describe.each([
   ['portfolio', { portfolios: [{ client_number: '005555' }] }],
-  ['cash_account', { portfolios: [{ portfolio_id: 'P2', client_number: '005555' }], cash_accounts: [{ portfolio_id: 'P2' }] }],
+  [
+    'cash_account',
+    {
+      portfolios: [{ portfolio_id: 'P2', client_number: '005555' }],
+      cash_accounts: [{ portfolio_id: 'P2' }],
+    },
+  ],
 ])('a %s that changes owner', (subject, transferFiles) => {
   async function createBothOwners() {
     await createClient({ clientNumber: '005555' });
@@ -93,7 +116,9 @@ describe.each([
 
     const { body } = await postImport(transferFiles);
 
-    expect(body.rowErrors).toMatchObject([{ line: 2, message: expect.stringContaining('from client 004217 to 005555') }]);
+    expect(body.rowErrors).toMatchObject([
+      { line: 2, message: expect.stringContaining('from client 004217 to 005555') },
+    ]);
   });
 
   it('is audited under both clients with force', async () => {
@@ -101,7 +126,10 @@ describe.each([
 
     await importFiles(transferFiles, { force: true });
 
-    const events = await readColumn('audit_events JOIN users ON users.id = user_id', `client_number || ' ' || action`);
+    const events = await readColumn(
+      'audit_events JOIN users ON users.id = user_id',
+      `client_number || ' ' || action`,
+    );
     expect(events).toEqual([`004217 ${subject}.unassigned`, `005555 ${subject}.assigned`]);
   });
 
@@ -118,7 +146,9 @@ describe.each([
 
     const { body } = await postImport(transferFiles, { force: true });
 
-    expect(body.rowErrors).toMatchObject([{ message: expect.stringContaining('execute or reject it first') }]);
+    expect(body.rowErrors).toMatchObject([
+      { message: expect.stringContaining('execute or reject it first') },
+    ]);
   });
 });
 
@@ -135,7 +165,10 @@ describe('reassignments', () => {
   it('refuses a new currency for an account with payments', async () => {
     await createPayment(await createImportedPayer(), { status: 'executed' });
 
-    const { body } = await postImport({ cash_accounts: [{ currency: 'USD' }], fx_rates: RATES }, { force: true });
+    const { body } = await postImport(
+      { cash_accounts: [{ currency: 'USD' }], fx_rates: RATES },
+      { force: true },
+    );
 
     expect(body.rowErrors).toMatchObject([{ column: 'currency', value: 'USD' }]);
   });

@@ -51,12 +51,24 @@ function createRateCheck(file: ImportFileName, column: string, valuesSql: string
 /** Every value must convert to its portfolio's base currency and to its client's reporting currency. */
 export const RATE_CHECKS: RowCheck[] = [
   createRateCheck('portfolios', 'base_currency', REASSIGNED_VALUES_SQL),
-  createRateCheck('positions', 'price_date', 'SELECT line, portfolio_id, currency, price_date FROM resolved_positions'),
-  createRateCheck('cash_accounts', 'currency', 'SELECT line, portfolio_id, currency, business_date FROM resolved_cash_accounts'),
+  createRateCheck(
+    'positions',
+    'price_date',
+    'SELECT line, portfolio_id, currency, price_date FROM resolved_positions',
+  ),
+  createRateCheck(
+    'cash_accounts',
+    'currency',
+    'SELECT line, portfolio_id, currency, business_date FROM resolved_cash_accounts',
+  ),
   createRateCheck(
     'transactions',
     'currency',
     `SELECT line, portfolio_id, currency, booking_date FROM resolved_transactions WHERE ${IS_CONVERTED_TRANSACTION}`,
   ),
-  createRateCheck('snapshots', 'date', 'SELECT line, portfolio_id, base_currency, date FROM resolved_snapshots'),
+  createRateCheck(
+    'snapshots',
+    'date',
+    'SELECT line, portfolio_id, base_currency, date FROM resolved_snapshots',
+  ),
 ];

@@ -6,12 +6,22 @@ import { createTemporaryTable } from '../temporaryTables.js';
 import { runRowChecks } from './runRowChecks.js';
 
 /** Deletes each staged row that repeats an earlier one exactly, and reports each that contradicts one. */
-export async function resolveDuplicates(transaction: Transaction, file: ImportFileName, errors: RowErrorList): Promise<void> {
+export async function resolveDuplicates(
+  transaction: Transaction,
+  file: ImportFileName,
+  errors: RowErrorList,
+): Promise<void> {
   const { keyColumnNames, columns } = FILE_FORMATS[file];
   const keys = keyColumnNames.join(', ');
-  const listColumns = (alias: string): string => Object.keys(columns).map((name) => `${alias}.${name}`).join(', ');
+  const listColumns = (alias: string): string =>
+    Object.keys(columns)
+      .map((name) => `${alias}.${name}`)
+      .join(', ');
   // Two equal position rows can be two lots as well as one row written twice.
-  const isRepeatSql = file === 'positions' ? 'false' : `(${listColumns('later')}) IS NOT DISTINCT FROM (${listColumns('first')})`;
+  const isRepeatSql =
+    file === 'positions'
+      ? 'false'
+      : `(${listColumns('later')}) IS NOT DISTINCT FROM (${listColumns('first')})`;
 
   await createTemporaryTable(
     transaction,

@@ -1,25 +1,66 @@
 import { describe, expect, it } from 'vitest';
 
-import { createImportedClient, importFiles, postImport, RATES, TUESDAY } from '../../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  importFiles,
+  postImport,
+  RATES,
+  TUESDAY,
+} from '../../../../test/factories/importFactories.js';
 
 const matchError = (column, cause) => [{ column, message: expect.stringContaining(cause) }];
 
 describe('row checks', () => {
   it.each([
     ['an unknown client', { portfolios: [{ client_number: '9' }] }, 'client_number', 'create the client'],
-    ['client 4217 where 004217 exists', { portfolios: [{ client_number: '4217' }] }, 'client_number', '004217'],
+    [
+      'client 4217 where 004217 exists',
+      { portfolios: [{ client_number: '4217' }] },
+      'client_number',
+      '004217',
+    ],
     ['an unknown portfolio', { cash_accounts: [{ portfolio_id: 'P9' }] }, 'portfolio_id', 'unknown'],
     ['an unknown instrument', { transactions: [{ instrument_id: 'I9' }] }, 'instrument_id', 'unknown'],
-    ['a price after the business date', { positions: [{ price_date: TUESDAY }] }, 'price_date', 'after businessDate'],
+    [
+      'a price after the business date',
+      { positions: [{ price_date: TUESDAY }] },
+      'price_date',
+      'after businessDate',
+    ],
     ['a snapshot after the business date', { snapshots: [{ date: TUESDAY }] }, 'date', 'after businessDate'],
-    ['a month-first trade date that reads as a future one', { transactions: [{ trade_date: '01/04/2027' }] }, 'trade_date', 'day first'],
+    [
+      'a month-first trade date that reads as a future one',
+      { transactions: [{ trade_date: '01/04/2027' }] },
+      'trade_date',
+      'day first',
+    ],
     ['a rate in the future', { fx_rates: [{ date: '2027-04-01' }] }, 'date', 'after today'],
-    ['a closing date in the future', { portfolios: [{ closed_date: '2027-04-01' }] }, 'closed_date', 'after today'],
-    ['a positive withdrawal', { transactions: [{ type: 'withdrawal' }] }, 'amount', 'negative for a withdrawal'],
+    [
+      'a closing date in the future',
+      { portfolios: [{ closed_date: '2027-04-01' }] },
+      'closed_date',
+      'after today',
+    ],
+    [
+      'a positive withdrawal',
+      { transactions: [{ type: 'withdrawal' }] },
+      'amount',
+      'negative for a withdrawal',
+    ],
     ['a rate for EUR other than 1', { fx_rates: [{ currency: 'EUR' }] }, 'per_eur', 'must be 1'],
-    ['an unknown reserved amount', { cash_accounts: [{ reserved_amount: 'N/A' }] }, 'reserved_amount', 'not a number'],
+    [
+      'an unknown reserved amount',
+      { cash_accounts: [{ reserved_amount: 'N/A' }] },
+      'reserved_amount',
+      'not a number',
+    ],
     ['two equal positions', { positions: [{}, {}] }, 'portfolio_id, instrument_id', 'line 2 has the same'],
-    ['rate files that disagree', { fx_rates: RATES, ecb_rates: 'Date,USD\n2027-01-04,1.2' }, 'per_eur', 'differs from 1.2'],
+    [
+      'rate files that disagree',
+      { fx_rates: RATES, ecb_rates: 'Date,USD\n2027-01-04,1.2' },
+      'per_eur',
+      'differs from 1.2',
+    ],
   ])('refuses %s', async (_description, files, column, cause) => {
     await createImportedClient();
 

@@ -11,7 +11,11 @@ export interface RowCheck {
 
 type FailedRow = Pick<RowError, 'line' | 'value' | 'message'> & { totalCount: number };
 
-export async function runRowChecks(transaction: Transaction, checks: RowCheck[], errors: RowErrorList): Promise<void> {
+export async function runRowChecks(
+  transaction: Transaction,
+  checks: RowCheck[],
+  errors: RowErrorList,
+): Promise<void> {
   for (const { file, column, sql } of checks) {
     const { rows } = await transaction.query<FailedRow>(
       `SELECT line, value::text, message, count(*) OVER ()::integer AS "totalCount"

@@ -3,7 +3,11 @@ import type { RowCheck } from './runRowChecks.js';
 
 const DATE_LIMIT_COLUMNS = { businessDate: 'business_date', today: 'today' };
 
-function createDateLimitCheck(file: ImportFileName, column: string, limit: keyof typeof DATE_LIMIT_COLUMNS): RowCheck {
+function createDateLimitCheck(
+  file: ImportFileName,
+  column: string,
+  limit: keyof typeof DATE_LIMIT_COLUMNS,
+): RowCheck {
   const limitSql = `(SELECT ${DATE_LIMIT_COLUMNS[limit]} FROM current_import)`;
   const sql = `
     SELECT line, ${column}, format('${column} is after ${limit}=%s (a date such as 06/04/2026 is read day first)', ${limitSql})

@@ -2,14 +2,20 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parseDecimal, parseNonNegativeDecimal, parsePercentage, parsePositiveDecimal } from './decimalParsers.js';
+import {
+  parseDecimal,
+  parseNonNegativeDecimal,
+  parsePercentage,
+  parsePositiveDecimal,
+} from './decimalParsers.js';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 3_000 };
 
 const decimals = fc
   .tuple(fc.bigInt(-99_999_999_999n, 99_999_999_999n), fc.integer({ min: 0, max: 8 }))
   .map(([digits, scale]) => new Big(`${digits}e-${scale}`));
-const formatIn = (locale, value) => new Intl.NumberFormat(locale, { maximumFractionDigits: 8 }).format(value.toFixed());
+const formatIn = (locale, value) =>
+  new Intl.NumberFormat(locale, { maximumFractionDigits: 8 }).format(value.toFixed());
 
 describe('parseDecimal', () => {
   it.each([
@@ -48,7 +54,11 @@ describe('parseDecimal', () => {
   });
 
   it('reads any number that is written plainly, grouped or with an exponent', () => {
-    const formats = fc.constantFrom((value) => value.toFixed(), (value) => formatIn('en-GB', value), (value) => value.toExponential());
+    const formats = fc.constantFrom(
+      (value) => value.toFixed(),
+      (value) => formatIn('en-GB', value),
+      (value) => value.toExponential(),
+    );
 
     fc.assert(
       fc.property(decimals, formats, (value, formatValue) => value.eq(parseDecimal(formatValue(value), ','))),

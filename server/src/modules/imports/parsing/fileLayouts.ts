@@ -32,7 +32,9 @@ function locateColumns(header: Header, columns: ColumnsByName): LocatedColumn[] 
 /** The European Central Bank publishes a row per date and a column per currency, with N/A for no rate. */
 async function readEcbLayout(path: string): Promise<FileLayout> {
   const header = await findHeader(path, ['Date', 'USD']);
-  const currencies = header.cells.map((cell) => cell.trim().toUpperCase()).filter((name) => /^[A-Z]{3}$/.test(name));
+  const currencies = header.cells
+    .map((cell) => cell.trim().toUpperCase())
+    .filter((name) => /^[A-Z]{3}$/.test(name));
   const rateColumns = Object.fromEntries(currencies.map((currency) => [currency, makeOptional(RATE)]));
   return {
     header,
@@ -53,5 +55,7 @@ export function readFileLayout(file: ImportFileName, path: string): Promise<File
 }
 
 export function listIgnoredColumns({ header, columns }: FileLayout): string[] {
-  return header.cells.filter((cell, index) => cell !== '' && !columns.some(({ cellIndex }) => cellIndex === index));
+  return header.cells.filter(
+    (cell, index) => cell !== '' && !columns.some(({ cellIndex }) => cellIndex === index),
+  );
 }

@@ -8,9 +8,12 @@ import { parseDate } from './parseDate.js';
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 3_000 };
 
 describe('parseDate', () => {
-  it.each(['2026-04-06', '06/04/2026', '6 Apr 2026', '06-APR-2026', '2026-04-06 00:00:00'])('reads %s as 6 April', (text) => {
-    expect(parseDate(text)).toBe('2026-04-06');
-  });
+  it.each(['2026-04-06', '06/04/2026', '6 Apr 2026', '06-APR-2026', '2026-04-06 00:00:00'])(
+    'reads %s as 6 April',
+    (text) => {
+      expect(parseDate(text)).toBe('2026-04-06');
+    },
+  );
 
   it.each([
     ['04/30/2026', 'month first'],
@@ -26,7 +29,15 @@ describe('parseDate', () => {
 
   it('reads any date in any accepted form', () => {
     const dates = fc.date({ min: new Date(2020, 0, 1), max: new Date(2099, 11, 31), noInvalidDate: true });
-    const forms = fc.constantFrom('yyyy-MM-dd', 'yyyyMMdd', 'dd/MM/yyyy', 'd.M.yyyy', 'd MMM yyyy', 'd MMMM yyyy', 'MMM d, yyyy');
+    const forms = fc.constantFrom(
+      'yyyy-MM-dd',
+      'yyyyMMdd',
+      'dd/MM/yyyy',
+      'd.M.yyyy',
+      'd MMM yyyy',
+      'd MMMM yyyy',
+      'MMM d, yyyy',
+    );
 
     fc.assert(
       fc.property(dates, forms, (date, form) => parseDate(format(date, form)) === format(date, 'yyyy-MM-dd')),
@@ -35,7 +46,11 @@ describe('parseDate', () => {
   });
 
   it('gives an existing date or a reason for any three parts', () => {
-    const parts = fc.oneof(fc.nat(32), fc.integer({ min: 1800, max: 3100 }), fc.constantFrom('Feb', 'xyz', ''));
+    const parts = fc.oneof(
+      fc.nat(32),
+      fc.integer({ min: 1800, max: 3100 }),
+      fc.constantFrom('Feb', 'xyz', ''),
+    );
 
     fc.assert(
       fc.property(fc.tuple(parts, parts, parts), fc.constantFrom(...'-/. '), (dateParts, separator) => {

@@ -27,7 +27,8 @@ function parseMonth(text: string): number {
 }
 
 function composeDate(year: number, month: number, day: number): string | InvalidCell {
-  if (year < MIN_YEAR || year > MAX_YEAR) return { reason: `is outside the years ${MIN_YEAR} to ${MAX_YEAR}` };
+  if (year < MIN_YEAR || year > MAX_YEAR)
+    return { reason: `is outside the years ${MIN_YEAR} to ${MAX_YEAR}` };
   if (isExists(year, month - 1, day)) {
     return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
   }

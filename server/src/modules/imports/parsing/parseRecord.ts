@@ -15,12 +15,17 @@ function readCell(text: string, column: LocatedColumn, delimiter: string): strin
 }
 
 /** Returns the staged rows of `record`: none for the header, an empty row or a row of the wrong length. */
-export function parseRecord({ line, cells }: CsvRecord, layout: FileLayout, reportError: ReportRowError): Row[] {
+export function parseRecord(
+  { line, cells }: CsvRecord,
+  layout: FileLayout,
+  reportError: ReportRowError,
+): Row[] {
   const { header, columns, convertToStagedRows } = layout;
   if (line === header.line || cells.every((cell) => cell.trim() === '')) return [];
 
   if (cells.length !== header.cells.length) {
-    const cause = cells.length > header.cells.length ? 'has an unquoted delimiter in a cell' : 'is incomplete';
+    const cause =
+      cells.length > header.cells.length ? 'has an unquoted delimiter in a cell' : 'is incomplete';
     const message = `row ${cause}: it has ${cells.length} cells and the header has ${header.cells.length}`;
     reportError({ line, column: null, value: cells.join(header.delimiter), message });
     return [];

@@ -62,7 +62,10 @@ export async function* readRecordBatches(path: string, start: StartPosition): As
     return records;
   }
 
-  for await (const chunk of createReadStream(path, { start: start.byteOffset, highWaterMark: CHUNK_SIZE_BYTES })) {
+  for await (const chunk of createReadStream(path, {
+    start: start.byteOffset,
+    highWaterMark: CHUNK_SIZE_BYTES,
+  })) {
     parser.write(chunk);
     yield takeParsedRecords();
     if (parser.errored) break;

@@ -11,7 +11,8 @@ const MINOR_UNIT_PATTERN = /^[A-Z]{2}[a-z]$/;
 /** Joins the lines of a multi-line cell, so that the result has no tab or line break. */
 export function parseText(text: string): string | InvalidCell {
   if (text.length > MAX_TEXT_LENGTH) return { reason: `is longer than ${MAX_TEXT_LENGTH} characters` };
-  if (text.includes('\uFFFD')) return { reason: 'has bytes that are not UTF-8; save the file as "CSV UTF-8"' };
+  if (text.includes('\uFFFD'))
+    return { reason: 'has bytes that are not UTF-8; save the file as "CSV UTF-8"' };
   if (!/\p{Cc}/u.test(text)) return text;
 
   const singleLineText = text.replaceAll(/\s+/g, ' ');
@@ -33,7 +34,9 @@ export function parseCurrency(text: string): string | InvalidCell {
   if (!/^[a-z]{3}$/i.test(text)) return { reason: 'is not a three-letter currency code such as GBP' };
   const currency = text.toUpperCase();
   if (MINOR_UNIT_PATTERN.test(text) || currency === 'GBX') {
-    return { reason: 'names a minor unit such as pence; write GBP, with amounts in pounds and price_unit=pence' };
+    return {
+      reason: 'names a minor unit such as pence; write GBP, with amounts in pounds and price_unit=pence',
+    };
   }
   return currency;
 }
@@ -46,6 +49,8 @@ export function parseBoolean(text: string): string | InvalidCell {
 export function createEnumParser(values: string[]): CellParser {
   return (text) => {
     const normalisedText = text.toLowerCase().replaceAll(/[\s-]+/g, '_');
-    return values.find((value) => value === normalisedText) ?? { reason: `must be one of ${values.join(', ')}` };
+    return (
+      values.find((value) => value === normalisedText) ?? { reason: `must be one of ${values.join(', ')}` }
+    );
   };
 }

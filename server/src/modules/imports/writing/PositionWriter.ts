@@ -2,7 +2,14 @@ import type { Transaction } from '../../../database/runInTransaction.js';
 import type { ChangeCounts } from '../importTypes.js';
 import { analyseGrownTable } from './mergeRows.js';
 
-const VALUE_COLUMNS = ['quantity', 'price', 'price_date', 'market_value_local', 'cost_local', 'accrued_interest'];
+const VALUE_COLUMNS = [
+  'quantity',
+  'price',
+  'price_date',
+  'market_value_local',
+  'cost_local',
+  'accrued_interest',
+];
 
 function listValueColumns(alias: string): string {
   return VALUE_COLUMNS.map((name) => `${alias}.${name}`).join(', ');
@@ -75,6 +82,7 @@ export class PositionWriter {
   private async upsertRows(conditionSql: string, values: unknown[] = []): Promise<void> {
     const sql = buildUpsertSql(conditionSql);
     const { rows } = await this.transaction.query<{ isAdded: boolean; rowCount: number }>(sql, values);
-    for (const { isAdded, rowCount } of rows) this.counts[isAdded ? 'addedCount' : 'changedCount'] += rowCount;
+    for (const { isAdded, rowCount } of rows)
+      this.counts[isAdded ? 'addedCount' : 'changedCount'] += rowCount;
   }
 }

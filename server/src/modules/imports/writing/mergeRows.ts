@@ -14,12 +14,16 @@ interface Merge {
 }
 
 /** Until autovacuum caught up, queries on a table that has just grown would be planned for its old size. */
-export async function analyseGrownTable(transaction: Transaction, tableName: string, addedCount: number): Promise<void> {
+export async function analyseGrownTable(
+  transaction: Transaction,
+  tableName: string,
+  addedCount: number,
+): Promise<void> {
   if (addedCount < MIN_ANALYSED_ROW_COUNT) return;
-  const grownTable = await transaction.query('SELECT FROM pg_class WHERE oid = $1::regclass AND reltuples < $2', [
-    tableName,
-    addedCount / MIN_ANALYSED_GROWTH_RATIO,
-  ]);
+  const grownTable = await transaction.query(
+    'SELECT FROM pg_class WHERE oid = $1::regclass AND reltuples < $2',
+    [tableName, addedCount / MIN_ANALYSED_GROWTH_RATIO],
+  );
   if (grownTable.rowCount) await transaction.query(`ANALYZE ${tableName}`);
 }
 

@@ -1,6 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { createImportedClient, importFiles, MONDAY, RATES, readSnapshotFlows, THURSDAY, TUESDAY, WEDNESDAY } from '../../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  importFiles,
+  MONDAY,
+  RATES,
+  readSnapshotFlows,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+} from '../../../../test/factories/importFactories.js';
 
 const DOLLAR_DEPOSIT = { currency: 'USD', amount: '1000' };
 /** Makes 1 USD worth 0.88 GBP instead of 0.80. */

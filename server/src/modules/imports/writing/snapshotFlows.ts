@@ -65,9 +65,15 @@ function buildFlowUpdateSql(totalsTable: string, netFlowsSql: string): string {
 const UNMATCHED_FLOWS_SQL = '(net_flows_base - transaction_flows_base)';
 
 /** Converts the stored flows at new rates. Net flows that are still as a snapshots file gave them stay so. */
-export async function reconvertFlows(transaction: Transaction, firstChangedRateDate: CalendarDate): Promise<void> {
-  const scopeSql = 'SELECT id AS portfolio_id, $1::date AS first_date FROM previous_portfolios WHERE snapshot_date >= $1';
-  await createTemporaryTable(transaction, 'reconverted_flows', buildFlowTotalsSql(scopeSql), [firstChangedRateDate]);
+export async function reconvertFlows(
+  transaction: Transaction,
+  firstChangedRateDate: CalendarDate,
+): Promise<void> {
+  const scopeSql =
+    'SELECT id AS portfolio_id, $1::date AS first_date FROM previous_portfolios WHERE snapshot_date >= $1';
+  await createTemporaryTable(transaction, 'reconverted_flows', buildFlowTotalsSql(scopeSql), [
+    firstChangedRateDate,
+  ]);
   const netFlowsSql = `CASE
     WHEN net_flows_base = supplied_flows_base THEN net_flows_base
     ELSE total.amount + ${UNMATCHED_FLOWS_SQL}

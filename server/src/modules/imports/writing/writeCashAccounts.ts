@@ -2,7 +2,14 @@ import type { Transaction } from '../../../database/runInTransaction.js';
 import type { ChangeCounts } from '../importTypes.js';
 import { buildChangeConditionSql, mergeRows } from './mergeRows.js';
 
-const FILE_COLUMNS = ['portfolio_id', 'currency', 'imported_balance', 'reserved_amount', 'iban_or_account', 'closed_date'];
+const FILE_COLUMNS = [
+  'portfolio_id',
+  'currency',
+  'imported_balance',
+  'reserved_amount',
+  'iban_or_account',
+  'closed_date',
+];
 
 /** Takes the lock that submitting a payment takes, on each account whose owner or currency changes. */
 export async function lockReassignedAccounts(transaction: Transaction): Promise<void> {

@@ -85,7 +85,11 @@ function buildValuationSql(localValuesTable: string): string {
     ) IS NOT FALSE`;
 }
 
-async function writeValuation(transaction: Transaction, localValuesTable: string, snapshotsTable: string): Promise<void> {
+async function writeValuation(
+  transaction: Transaction,
+  localValuesTable: string,
+  snapshotsTable: string,
+): Promise<void> {
   await createTemporaryTable(transaction, snapshotsTable, buildValuationSql(localValuesTable));
   await mergeRows(transaction, {
     targetTable: 'valuation_snapshots',
@@ -97,8 +101,13 @@ async function writeValuation(transaction: Transaction, localValuesTable: string
 }
 
 /** Converts past derived snapshots again, and leaves them in `revalued_snapshots`. */
-export async function revalueDerivedSnapshots(transaction: Transaction, firstChangedRateDate: CalendarDate | null): Promise<void> {
-  await createTemporaryTable(transaction, 'outdated_local_values', OUTDATED_LOCAL_VALUES_SQL, [firstChangedRateDate]);
+export async function revalueDerivedSnapshots(
+  transaction: Transaction,
+  firstChangedRateDate: CalendarDate | null,
+): Promise<void> {
+  await createTemporaryTable(transaction, 'outdated_local_values', OUTDATED_LOCAL_VALUES_SQL, [
+    firstChangedRateDate,
+  ]);
   await writeValuation(transaction, 'outdated_local_values', 'revalued_snapshots');
 }
 

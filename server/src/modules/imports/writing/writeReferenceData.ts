@@ -20,7 +20,15 @@ export async function writePortfolios(transaction: Transaction): Promise<ChangeC
 }
 
 export async function writeInstruments(transaction: Transaction): Promise<ChangeCounts> {
-  const valueColumns = ['isin', 'name', 'asset_class', 'currency', 'price_unit', 'maturity_date', 'coupon_rate'];
+  const valueColumns = [
+    'isin',
+    'name',
+    'asset_class',
+    'currency',
+    'price_unit',
+    'maturity_date',
+    'coupon_rate',
+  ];
   await transaction.query(
     `CREATE TEMPORARY VIEW resolved_instruments AS
      SELECT instrument_id AS external_id, ${valueColumns.join(', ')} FROM staged_instruments`,

@@ -1,6 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
-import { createImportedClient, createImportedPayer, importFiles, MONDAY, RATES, readSnapshotFlows, readSnapshotValues, THURSDAY, TUESDAY, WEDNESDAY } from '../../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  createImportedPayer,
+  importFiles,
+  MONDAY,
+  RATES,
+  readSnapshotFlows,
+  readSnapshotValues,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+} from '../../../../test/factories/importFactories.js';
 import { createPayment } from '../../../../test/factories/paymentFactories.js';
 import { requestAs } from '../../../../test/testApp.js';
 
@@ -44,7 +55,11 @@ describe('derived snapshots', () => {
 
   it.each([
     ['its last position is closed', { positions: [{}] }, { positions: [{ quantity: '0' }] }],
-    ['its only account moves away', { cash_accounts: [{}] }, { portfolios: [{ portfolio_id: 'P2' }], cash_accounts: [{ portfolio_id: 'P2' }] }],
+    [
+      'its only account moves away',
+      { cash_accounts: [{}] },
+      { portfolios: [{ portfolio_id: 'P2' }], cash_accounts: [{ portfolio_id: 'P2' }] },
+    ],
   ])('values a portfolio at 0 once %s', async (_description, mondayFiles, tuesdayFiles) => {
     await createImportedClient(mondayFiles);
 
@@ -57,7 +72,10 @@ describe('derived snapshots', () => {
     await createImportedClient(DOLLAR_POSITION);
     await importFiles({ positions: [{ price_date: TUESDAY }] }, { businessDate: TUESDAY });
     const wednesdayRates = RATES.map((rate) => ({ ...rate, date: WEDNESDAY }));
-    await importFiles({ positions: [{ price_date: WEDNESDAY }], fx_rates: wednesdayRates }, { businessDate: WEDNESDAY });
+    await importFiles(
+      { positions: [{ price_date: WEDNESDAY }], fx_rates: wednesdayRates },
+      { businessDate: WEDNESDAY },
+    );
 
     await importFiles({ fx_rates: [{ currency: 'USD', per_eur: '1.00' }] }, { businessDate: THURSDAY });
 
@@ -68,7 +86,11 @@ describe('derived snapshots', () => {
     ['values', readSnapshotValues, '6250'],
     ['flows', readSnapshotFlows, '1250'],
   ])('converts past %s to a new base currency', async (_description, readSnapshots, expectedAmount) => {
-    await createImportedClient({ cash_accounts: [{}], transactions: [{ trade_date: MONDAY }], fx_rates: RATES });
+    await createImportedClient({
+      cash_accounts: [{}],
+      transactions: [{ trade_date: MONDAY }],
+      fx_rates: RATES,
+    });
 
     await importFiles({ portfolios: [{ base_currency: 'USD' }] }, { businessDate: TUESDAY });
 

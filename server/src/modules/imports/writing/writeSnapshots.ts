@@ -69,7 +69,10 @@ async function restoreFinalFlows(transaction: Transaction): Promise<void> {
 }
 
 /** Brings the valuation history up to date, and returns the counts of the snapshots file. */
-export async function writeSnapshots(transaction: Transaction, firstChangedRateDate: CalendarDate | null): Promise<ChangeCounts> {
+export async function writeSnapshots(
+  transaction: Transaction,
+  firstChangedRateDate: CalendarDate | null,
+): Promise<ChangeCounts> {
   await clearRebasedFlows(transaction);
   const counts = await writeSuppliedSnapshots(transaction);
   await revalueDerivedSnapshots(transaction, firstChangedRateDate);

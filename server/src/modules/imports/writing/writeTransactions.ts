@@ -27,7 +27,19 @@ export async function writeTransactions(transaction: Transaction): Promise<Chang
     targetTable: 'transactions',
     sourceTable: 'resolved_transactions',
     keyColumns: ['external_id'],
-    valueColumns: ['portfolio_id', 'instrument_id', 'type', 'trade_date', 'value_date', 'booking_date', 'quantity', 'amount', 'currency', 'description', 'is_cancelled'],
+    valueColumns: [
+      'portfolio_id',
+      'instrument_id',
+      'type',
+      'trade_date',
+      'value_date',
+      'booking_date',
+      'quantity',
+      'amount',
+      'currency',
+      'description',
+      'is_cancelled',
+    ],
     insertOnlyColumns: ['first_import_number'],
   });
 }
