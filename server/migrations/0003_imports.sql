@@ -34,3 +34,10 @@ ALTER TABLE valuation_snapshots
 CREATE INDEX valuation_snapshots_derived_date_idx ON valuation_snapshots (date) WHERE is_derived;
 CREATE INDEX valuation_snapshots_transaction_flows_idx ON valuation_snapshots (portfolio_id, date)
   WHERE transaction_flows_base <> 0;
+
+-- Limits amount to the range between two bounds, which can be in either order.
+CREATE FUNCTION clamp_amount(amount numeric, first_bound numeric, second_bound numeric)
+RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT least(greatest(amount, least(first_bound, second_bound)), greatest(first_bound, second_bound))
+$$;

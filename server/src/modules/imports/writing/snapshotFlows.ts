@@ -88,10 +88,7 @@ export async function reconvertFlows(
 export async function recountFlows(transaction: Transaction): Promise<void> {
   const scopeSql = 'SELECT portfolio_id, first_date FROM changed_histories';
   await createTemporaryTable(transaction, 'recounted_flows', buildFlowTotalsSql(scopeSql));
-  // The flows left unmatched are net_flows_base less the new total, clamped between 0 and their old value.
-  const netFlowsSql = `total.amount + least(
-    greatest(net_flows_base - total.amount, least(${UNMATCHED_FLOWS_SQL}, 0)),
-    greatest(${UNMATCHED_FLOWS_SQL}, 0)
-  )`;
+  const stillUnmatchedSql = `clamp_amount(net_flows_base - total.amount, 0, ${UNMATCHED_FLOWS_SQL})`;
+  const netFlowsSql = `total.amount + ${stillUnmatchedSql}`;
   await transaction.query(buildFlowUpdateSql('recounted_flows', netFlowsSql));
 }
