@@ -6,6 +6,7 @@ import type { Database } from '../../database/queries.js';
 import { runInTransaction } from '../../database/runInTransaction.js';
 import { ApiError, createValidationError, type FieldError } from '../../http/ApiError.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { describeRowError } from './describeRowError.js';
 import {
   beginImport,
   insertCurrentImport,
@@ -15,7 +16,6 @@ import {
 import type { ImportDetails, ImportReport, ImportRequest } from './importTypes.js';
 import { loadFiles } from './loadFiles.js';
 import { recordImportEvents } from './recordImportEvents.js';
-import { describeRowError } from './describeRowError.js';
 
 function assertRequestValid({ businessDate, extractedAt, filePaths }: ImportRequest, now: Date): void {
   const fieldErrors: FieldError[] = [];

@@ -86,6 +86,15 @@ describe('reading a file', () => {
     expect(await readColumn('instruments', 'name')).toEqual([`\\N \\. '); DROP TABLE users; --`]);
   });
 
+  it.each(['N/A', 'NULL', '-', '9999-12-31', '99991231', '31/12/9999'])(
+    'reads a maturity_date of %s as no date',
+    async (text) => {
+      await importFiles({ instruments: [{ maturity_date: text }] });
+
+      expect(await readColumn('instruments', 'maturity_date')).toEqual([null]);
+    },
+  );
+
   it('reports the columns that it ignored', async () => {
     const { files } = await importFiles({ instruments: [{ price_unti: 'pence' }] });
 

@@ -59,6 +59,7 @@ describe('vanishing positions', () => {
   const BOTH_INSTRUMENTS = [{}, { instrument_id: 'I2' }];
   const SALE = { type: 'sell', instrument_id: 'I2' };
   const ON_MONDAY = { trade_date: MONDAY, value_date: MONDAY };
+  const PURCHASE = { type: 'buy', instrument_id: 'I2', ...ON_MONDAY };
 
   const createHolder = (transactions = []) =>
     createImportedClient({ instruments: BOTH_INSTRUMENTS, positions: BOTH_INSTRUMENTS, transactions });
@@ -75,6 +76,7 @@ describe('vanishing positions', () => {
     [200, 'a sale in this import', [], [SALE]],
     [200, 'a sale on the last business date that arrives now', [], [{ ...SALE, ...ON_MONDAY }]],
     [200, 'an earlier sale that settles now', [{ ...SALE, trade_date: MONDAY }], []],
+    [200, 'a cancelled purchase', [PURCHASE], [{ ...PURCHASE, is_cancelled: 'true' }]],
     [422, 'a cancelled sale', [], [{ ...SALE, is_cancelled: 'true' }]],
     [422, 'a sale that the last import included', [{ ...SALE, ...ON_MONDAY }], [{ ...SALE, ...ON_MONDAY }]],
     [422, 'an unsettled purchase', [{ ...SALE, type: 'buy', trade_date: MONDAY, value_date: WEDNESDAY }], []],

@@ -54,12 +54,18 @@ export const OVERRIDABLE_GUARDS: RowCheck[] = [
         WHERE trade.portfolio_id = portfolio.id AND trade.instrument_id = instrument.id AND NOT trade.is_cancelled
           AND (
             trade.booking_date > portfolio.positions_business_date
+            -- A booking system can keep a sold position until the sale settles.
             OR (trade.type IN ('sell', 'maturity') AND trade.value_date > portfolio.positions_business_date)
+            -- The row of a recent trade can arrive after the positions of its day.
             OR (
               trade.first_import_number > portfolio.positions_import_number
               AND greatest(trade.booking_date, trade.value_date) >= portfolio.positions_business_date
             )
           )
+      ) AND NOT EXISTS (
+        SELECT
+        FROM resolved_transactions
+        WHERE portfolio_id = portfolio.id AND instrument_id = instrument.id AND type = 'buy' AND is_cancelled
       )`,
   },
   {

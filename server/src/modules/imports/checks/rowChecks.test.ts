@@ -36,12 +36,6 @@ describe('row checks', () => {
     ],
     ['a rate in the future', { fx_rates: [{ date: '2027-04-01' }] }, 'date', 'after today'],
     [
-      'a closing date in the future',
-      { portfolios: [{ closed_date: '2027-04-01' }] },
-      'closed_date',
-      'after today',
-    ],
-    [
       'a positive withdrawal',
       { transactions: [{ type: 'withdrawal' }] },
       'amount',

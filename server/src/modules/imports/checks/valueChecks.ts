@@ -20,15 +20,14 @@ export const VALUE_CHECKS: RowCheck[] = [
   createDateLimitCheck('positions', 'price_date', 'businessDate'),
   createDateLimitCheck('snapshots', 'date', 'businessDate'),
   createDateLimitCheck('transactions', 'trade_date', 'today'),
-  createDateLimitCheck('portfolios', 'closed_date', 'today'),
-  createDateLimitCheck('cash_accounts', 'closed_date', 'today'),
   createDateLimitCheck('fx_rates', 'date', 'today'),
   createDateLimitCheck('ecb_rates', 'date', 'today'),
   {
     file: 'transactions',
     column: 'amount',
     sql: `
-      SELECT line, amount, 'amount must be positive for a deposit and negative for a withdrawal'
+      SELECT line, amount,
+        'amount must be positive for a deposit and negative for a withdrawal; a reversal takes the opposite type'
       FROM staged_transactions
       WHERE NOT is_cancelled AND ((type = 'deposit' AND amount < 0) OR (type = 'withdrawal' AND amount > 0))`,
   },

@@ -3,7 +3,8 @@ import type { InvalidCell } from './cellParser.js';
 import type { FileLayout, LocatedColumn, Row } from './fileLayouts.js';
 import type { CsvRecord } from './readRecordBatches.js';
 
-const NULL_MARKER_PATTERN = /^(?:n\/a|null|-)$/i;
+/** Booking systems write 31 December 9999 for a date that never comes, such as a perpetual bond's maturity. */
+const NULL_MARKER_PATTERN = /^(?:n\/a|null|-|9999-?12-?31|31\/12\/9999)$/i;
 
 export type ReportRowError = (error: Omit<RowError, 'file'>) => void;
 
