@@ -88,10 +88,13 @@ CREATE TABLE valuation_snapshots (
   portfolio_id uuid NOT NULL REFERENCES portfolios,
   date date NOT NULL,
   value_base finite_numeric NOT NULL,
+  -- A derived snapshot's value with every holding converted at the rates of `date`, where value_base uses those of
+  -- its price date. Only this one converts to another currency without mixing the rates of two dates.
+  value_base_at_day_rates finite_numeric,
   net_flows_base finite_numeric NOT NULL,
   -- True when an import computed the row from positions and cash; false when a snapshots file supplied it.
   is_derived boolean NOT NULL DEFAULT false,
-  PRIMARY KEY (portfolio_id, date) INCLUDE (value_base, net_flows_base)
+  PRIMARY KEY (portfolio_id, date) INCLUDE (value_base, value_base_at_day_rates, net_flows_base)
 );
 
 CREATE TABLE fx_rates (

@@ -28,6 +28,7 @@ export interface HistoryRows {
 export const HISTORY_TABLES_SQL = `
   snapshot_ranges AS (
     SELECT portfolio.id, portfolio.base_currency, portfolio.is_open,
+      portfolio.base_currency <> scope.reporting_currency AS needs_conversion,
       least(portfolio.closed_date, scope.today) AS last_date,
       coalesce(
         (
@@ -48,11 +49,12 @@ const SNAPSHOT_SERIES_SQL = `
     CASE WHEN NOT range.is_open THEN range.last_date END AS "closedDate", series.*
   FROM snapshot_ranges AS range
   CROSS JOIN LATERAL (
-    SELECT string_agg(date::text, ',') AS dates, string_agg(value_base::text, ',') AS decimals,
+    SELECT string_agg(date::text, ',') AS dates, string_agg(value::text, ',') AS decimals,
       string_agg(date::text, ',') FILTER (WHERE net_flow IS NOT NULL) AS "flowDates",
       string_agg(net_flow::text, ',') AS "flowDecimals"
     FROM (
-      SELECT date, value_base, nullif(net_flows_base, 0) AS net_flow
+      SELECT date, nullif(net_flows_base, 0) AS net_flow,
+        CASE WHEN needs_conversion THEN coalesce(value_base_at_day_rates, value_base) ELSE value_base END AS value
       FROM valuation_snapshots
       WHERE portfolio_id = range.id AND date BETWEEN range.first_date AND range.last_date
       ORDER BY date
@@ -65,7 +67,7 @@ const RATE_SERIES_SQL = `
   FROM (
     SELECT currency, min(first_date) AS first_date
     FROM snapshot_ranges, scope, unnest(ARRAY[base_currency, reporting_currency]) AS currency
-    WHERE base_currency <> reporting_currency
+    WHERE needs_conversion
     GROUP BY currency
   ) AS required
   CROSS JOIN LATERAL (

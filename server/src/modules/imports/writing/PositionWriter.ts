@@ -34,11 +34,35 @@ function buildUpsertSql(conditionSql: string): string {
     SELECT is_added AS "isAdded", count(*)::integer AS "rowCount" FROM written GROUP BY is_added`;
 }
 
+/**
+ * A booking system writes no position row for a portfolio that has sold everything. Once its cash holds the
+ * proceeds, keeping a position that was sold in full or has matured would count that money twice.
+ */
+const SOLD_POSITIONS_SQL = `
+  SELECT position.portfolio_id, position.instrument_id
+  FROM portfolios AS portfolio
+  CROSS JOIN LATERAL (
+    SELECT
+      instrument_id,
+      sum(CASE WHEN type = 'buy' THEN -abs(quantity) ELSE abs(quantity) END) AS net_sold_quantity,
+      bool_or(type = 'maturity' AND quantity IS NULL) AS has_matured
+    FROM transactions
+    WHERE portfolio_id = portfolio.id AND type IN ('buy', 'sell', 'maturity') AND NOT is_cancelled
+      AND booking_date > portfolio.positions_business_date
+      AND booking_date <= (SELECT business_date FROM current_import)
+    GROUP BY instrument_id
+  ) AS trades
+  JOIN positions AS position ON position.portfolio_id = portfolio.id AND position.instrument_id = trades.instrument_id
+  WHERE portfolio.id IN (SELECT portfolio_id FROM resolved_cash_accounts EXCEPT SELECT id FROM position_portfolios)
+    AND (trades.net_sold_quantity = position.quantity OR trades.has_matured)`;
+
 const REMOVAL_SQL = `
   WITH removed AS (
     SELECT portfolio_id, instrument_id FROM omitted_positions
     UNION ALL
     SELECT portfolio_id, instrument_id FROM resolved_positions WHERE quantity = 0
+    UNION ALL
+    ${SOLD_POSITIONS_SQL}
   )
   DELETE FROM positions AS position
   USING removed
@@ -67,7 +91,7 @@ export class PositionWriter {
     await this.upsertRows('line >= $1', [firstLine]);
   }
 
-  /** Writes the rows of new portfolios and instruments, and removes the omitted and the closed positions. */
+  /** Writes the rows of new portfolios and instruments, and removes the omitted, closed and sold positions. */
   async completeReplacement(): Promise<ChangeCounts> {
     await this.upsertRows(
       `staged.portfolio_id IN (SELECT portfolio_id FROM new_portfolios)

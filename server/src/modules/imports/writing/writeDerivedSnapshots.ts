@@ -26,10 +26,13 @@ const CURRENT_LOCAL_VALUES_SQL = `
     FROM position_details
     WHERE portfolio_id IN (SELECT id FROM loaded_portfolios)
     UNION ALL
-    SELECT portfolio_id, currency, accounts.business_date, imported_balance
-    FROM accounts, current_import
+    SELECT portfolio_id, currency, account.business_date, imported_balance
+    FROM accounts AS account
+    JOIN portfolios AS portfolio ON portfolio.id = account.portfolio_id
+    CROSS JOIN current_import
     WHERE portfolio_id IN (SELECT id FROM loaded_portfolios)
-      AND (closed_date IS NULL OR closed_date > current_import.business_date)
+      -- The balance of an account that closes with its portfolio is part of the closure's outflow, not a loss.
+      AND (is_open(account.closed_date, current_import.business_date) OR account.closed_date = portfolio.closed_date)
     UNION ALL
     -- Gives a value of 0 to a portfolio that holds nothing.
     SELECT id, base_currency, business_date, 0
@@ -51,7 +54,8 @@ const OUTDATED_LOCAL_VALUES_SQL = `
       SELECT
       FROM unnest(snapshot.local_values) AS value
       JOIN changed_rate_periods AS changed ON changed.currency IN (value.currency, portfolio.base_currency)
-      WHERE value.currency <> portfolio.base_currency AND changed.period @> value.rate_date
+      WHERE value.currency <> portfolio.base_currency
+        AND (changed.period @> value.rate_date OR changed.period @> snapshot.date)
     )
     UNION
     SELECT portfolio_id, date, local_values
@@ -59,6 +63,11 @@ const OUTDATED_LOCAL_VALUES_SQL = `
     WHERE is_derived AND portfolio_id IN (SELECT id FROM rebased_portfolios)
   )
   SELECT portfolio_id, date, currency, rate_date, amount FROM outdated, unnest(local_values)`;
+
+function buildTotalSql(fromRateColumn: string, toRateColumn: string): string {
+  const convertedAmountSql = `convert_amount(amount, ${fromRateColumn}, ${toRateColumn})`;
+  return `complete_total(sum(${convertedAmountSql}), every(${toRateColumn} IS NOT NULL))`;
+}
 
 function buildValuationSql(localValuesTable: string): string {
   return `
@@ -68,16 +77,20 @@ function buildValuationSql(localValuesTable: string): string {
       JOIN portfolios AS portfolio ON portfolio.id = value.portfolio_id
     ),
     rates AS MATERIALIZED (
-      SELECT currency, base_currency, conversion.rate_date, from_per_eur, to_per_eur
-      FROM (SELECT DISTINCT currency, base_currency, rate_date FROM amounts) AS conversion
-      CROSS JOIN find_cross_rate(currency, base_currency, conversion.rate_date)
+      SELECT
+        conversion.*, rate.from_per_eur, rate.to_per_eur,
+        day_rate.from_per_eur AS day_from_per_eur, day_rate.to_per_eur AS day_to_per_eur
+      FROM (SELECT DISTINCT currency, base_currency, rate_date, date FROM amounts) AS conversion
+      CROSS JOIN find_cross_rate(currency, base_currency, conversion.rate_date) AS rate
+      LEFT JOIN LATERAL find_cross_rate(currency, base_currency, conversion.date) AS day_rate ON true
     )
     SELECT
       portfolio_id, date, true AS is_derived, 0 AS net_flows_base,
-      complete_total(sum(convert_amount(amount, from_per_eur, to_per_eur)), every(to_per_eur IS NOT NULL)) AS value_base,
+      ${buildTotalSql('from_per_eur', 'to_per_eur')} AS value_base,
+      ${buildTotalSql('day_from_per_eur', 'day_to_per_eur')} AS value_base_at_day_rates,
       array_agg((currency, rate_date, amount)::local_value ORDER BY currency, rate_date) AS local_values
     FROM amounts
-    LEFT JOIN rates USING (currency, base_currency, rate_date)
+    LEFT JOIN rates USING (currency, base_currency, rate_date, date)
     GROUP BY portfolio_id, date
     -- A supplied snapshot wins. NOT EXISTS would be planned as a scan of every snapshot.
     HAVING (
@@ -95,7 +108,7 @@ async function writeValuation(
     targetTable: 'valuation_snapshots',
     sourceTable: snapshotsTable,
     keyColumns: ['portfolio_id', 'date'],
-    valueColumns: ['value_base', 'local_values'],
+    valueColumns: ['value_base', 'value_base_at_day_rates', 'local_values'],
     insertOnlyColumns: ['is_derived', 'net_flows_base'],
   });
 }

@@ -13,7 +13,7 @@ import { revalueDerivedSnapshots, writeDerivedSnapshots } from './writeDerivedSn
 const SUPPLIED_SNAPSHOTS_SQL = `
   SELECT
     portfolio_id, date, supplied.value_base, false AS is_derived, NULL::local_value[] AS local_values,
-    supplied.net_flows_base AS supplied_flows_base,
+    NULL::numeric AS value_base_at_day_rates, supplied.net_flows_base AS supplied_flows_base,
     CASE WHEN is_repeated_zero THEN stored.net_flows_base ELSE supplied.net_flows_base END AS net_flows_base,
     NOT is_repeated_zero AND stored.transaction_flows_base <> 0 AS needs_rematching,
     NOT is_repeated_zero
@@ -55,7 +55,14 @@ async function writeSuppliedSnapshots(transaction: Transaction): Promise<ChangeC
     targetTable: 'valuation_snapshots',
     sourceTable: 'supplied_snapshots',
     keyColumns: ['portfolio_id', 'date'],
-    valueColumns: ['value_base', 'net_flows_base', 'supplied_flows_base', 'is_derived', 'local_values'],
+    valueColumns: [
+      'value_base',
+      'value_base_at_day_rates',
+      'net_flows_base',
+      'supplied_flows_base',
+      'is_derived',
+      'local_values',
+    ],
   });
 }
 
