@@ -1,7 +1,6 @@
 import { openAsBlob } from 'node:fs';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 
-import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
 import { Agent } from 'undici';
 
@@ -10,12 +9,13 @@ import { isTimestamp } from '../http/formats.js';
 import type { ImportReport } from '../modules/imports/importTypes.js';
 import { parseDate } from '../modules/imports/parsing/parseDate.js';
 import { addAdminApiOptions, AdminApiError, requestAdminApi, type AdminApiOptions } from './adminApi.js';
+import { createProgressBar } from './createProgressBar.js';
 import { findImportFiles } from './findImportFiles.js';
 import { formatImportReport, formatRowErrors } from './formatImportReport.js';
+import { resolvePathArgument } from './resolvePathArgument.js';
 
 const MAX_UPLOAD_BYTES = OPERATIONS.find(({ operationId }) => operationId === 'createImport')?.maxUploadBytes;
 const RESPONSE_TIMEOUT_MS = 3_600_000;
-const LOG_PROGRESS_INTERVAL_MS = 10_000;
 
 interface ImportOptions extends AdminApiOptions {
   businessDate: string;
@@ -58,11 +58,7 @@ async function buildImportForm(directory: string, options: ImportOptions): Promi
 }
 
 async function uploadWithProgress({ formData, sizeBytes }: ImportForm, options: AdminApiOptions): Promise<ImportReport> {
-  const progressBar = new SingleBar({
-    format: 'Upload {bar} {percentage}%  {step}  {duration_formatted}',
-    noTTYOutput: true,
-    notTTYSchedule: LOG_PROGRESS_INTERVAL_MS,
-  });
+  const progressBar = createProgressBar('Upload {bar} {percentage}%  {step}  {duration_formatted}');
   const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
     transform: (chunk, controller) => {
       progressBar.increment(chunk.length);
@@ -97,8 +93,7 @@ function rethrowWithRowErrors(error: unknown): never {
 }
 
 async function handleImport(directory: string, options: ImportOptions): Promise<void> {
-  // npm runs a script in the package's directory, and passes the caller's in INIT_CWD.
-  const form = await buildImportForm(resolve(process.env.INIT_CWD ?? '', directory), options);
+  const form = await buildImportForm(resolvePathArgument(directory), options);
   const report = await uploadWithProgress(form, options).catch(rethrowWithRowErrors);
   console.log(formatImportReport(report));
 }

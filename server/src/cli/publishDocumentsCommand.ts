@@ -1,25 +1,22 @@
-import { resolve } from 'node:path';
-
-import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
 import pMap from 'p-map';
 
 import { addAdminApiOptions } from './adminApi.js';
+import { createProgressBar } from './createProgressBar.js';
 import { formatRowErrors } from './formatImportReport.js';
 import { publishManifestEntry, type EntryResult, type PublishOptions } from './publishManifestEntry.js';
 import { readManifest, type ManifestEntry } from './readManifest.js';
+import { resolvePathArgument } from './resolvePathArgument.js';
 
 /** Leaves most of a server's database connections to clients. */
 const CONCURRENT_UPLOAD_COUNT = 4;
-const LOG_PROGRESS_INTERVAL_MS = 10_000;
 const MAX_LISTED_ERROR_COUNT = 100;
 
 type EntryReport = ManifestEntry & EntryResult;
 
 async function readValidEntries(manifestPath: string): Promise<ManifestEntry[]> {
-  // npm runs a script in the package's directory, and passes the caller's in INIT_CWD.
   const { entries, ignoredColumns, rowErrors } = await readManifest(
-    resolve(process.env.INIT_CWD ?? '', manifestPath),
+    resolvePathArgument(manifestPath),
   );
   // One invalid row puts the others in doubt: a month-first 12/31 suggests that 01/04 was misread too.
   if (rowErrors.length > 0) {
@@ -35,11 +32,7 @@ async function publishWithProgress(
   entries: ManifestEntry[],
   options: PublishOptions,
 ): Promise<EntryReport[]> {
-  const progressBar = new SingleBar({
-    format: 'Publishing {bar} {value}/{total}  {eta_formatted} remaining',
-    noTTYOutput: true,
-    notTTYSchedule: LOG_PROGRESS_INTERVAL_MS,
-  });
+  const progressBar = createProgressBar('Publishing {bar} {value}/{total}  {eta_formatted} remaining');
 
   async function publishEntry(entry: ManifestEntry): Promise<EntryReport> {
     const result = await publishManifestEntry(entry, options).catch((cause: Error) => {

@@ -19,7 +19,7 @@ export interface PublishOptions extends AdminApiOptions {
 
 export type EntryResult = { status: 'published' | 'unchanged' } | { status: 'failed'; reason: string };
 
-async function findFileProblem(path: string): Promise<string | undefined> {
+async function findFileError(path: string): Promise<string | undefined> {
   try {
     await access(path, constants.R_OK);
     const stats = await stat(path);
@@ -65,8 +65,8 @@ export async function publishManifestEntry(
   entry: ManifestEntry,
   options: PublishOptions,
 ): Promise<EntryResult> {
-  const fileProblem = await findFileProblem(entry.absolutePath);
-  if (fileProblem) return { status: 'failed', reason: fileProblem };
+  const fileError = await findFileError(entry.absolutePath);
+  if (fileError) return { status: 'failed', reason: fileError };
 
   try {
     return await uploadEntry(entry, options);

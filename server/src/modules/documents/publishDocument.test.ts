@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { listAuditRows } from '../../../test/authRequests.js';
 import { createClient } from '../../../test/factories/accessFactories.js';
 import {
   createDocument,
@@ -9,7 +10,7 @@ import {
 } from '../../../test/factories/documentFactories.js';
 import { createPortfolio } from '../../../test/factories/portfolioFactories.js';
 import { clock } from '../../../test/testClock.js';
-import { countRows, pool } from '../../../test/testDatabase.js';
+import { countRows } from '../../../test/testDatabase.js';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
@@ -55,8 +56,7 @@ describe('POST /admin/documents', () => {
 
     const document = await createDocument(client);
 
-    const { rows } = await pool.query('SELECT action, staff_name, user_id, details FROM audit_events');
-    expect(rows).toMatchObject([
+    expect(await listAuditRows()).toMatchObject([
       {
         action: 'document.published',
         staff_name: 'Priya Shah',

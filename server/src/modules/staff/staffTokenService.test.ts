@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { listAuditRows } from '../../../test/authRequests.js';
+import { createStaffMember } from '../../../test/factories/accessFactories.js';
 import { context, requestAs } from '../../../test/testApp.js';
 import { clock } from '../../../test/testClock.js';
 import { createStaffToken, revokeStaffToken } from './staffTokenService.js';
@@ -35,13 +36,18 @@ it('refuses a revoked token', async () => {
   expect((await requestAs(staffToken).get('/admin/clients')).status).toBe(401);
 });
 
-it('audits the creation and the revocation of a token', async () => {
+it('audits the creation of a token', async () => {
   const { id: tokenId } = await createStaffToken(context, TOKEN_REQUEST);
-
-  await revokeStaffToken(context, tokenId);
 
   expect(await listAuditRows()).toMatchObject([
     { action: 'staff_token.created', details: { tokenId, name: 'Priya Shah', roles: ['support'] } },
-    { action: 'staff_token.revoked', details: { tokenId } },
   ]);
+});
+
+it('audits the revocation of a token', async () => {
+  const { id: tokenId } = await createStaffMember();
+
+  await revokeStaffToken(context, tokenId);
+
+  expect(await listAuditRows()).toMatchObject([{ action: 'staff_token.revoked', details: { tokenId } }]);
 });

@@ -28,7 +28,7 @@ export function isPinRecoveryRequired(state: CredentialState): boolean {
   return state.isPinVoided || isLockedOut(state, 'pin');
 }
 
-export function getStatus(state: CredentialState): Schemas['ClientStatus'] {
+export function getClientStatus(state: CredentialState): Schemas['ClientStatus'] {
   if (isLockedOut(state, 'password') || isLockedOut(state, 'pin')) return 'locked';
   return state.password.hash === null || state.isPinVoided ? 'tempCredential' : 'active';
 }

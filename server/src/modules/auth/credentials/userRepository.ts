@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../../calendar/calendarDates.js';
 import { executeStatement, queryOptionalRow, queryRow } from '../../../database/queries.js';
 import type { Transaction } from '../../../database/runInTransaction.js';
-import { getStatus, type CredentialState } from './credentialState.js';
+import { getClientStatus, type CredentialState } from './credentialState.js';
 
 export interface User extends CredentialState {
   id: string;
@@ -55,7 +55,7 @@ export async function saveCredentialState(
      SET status = $2, password_hash = $3, failed_password_count = $4,
        pin_hash = $5, failed_pin_count = $6, is_pin_voided = $7
      WHERE id = $1`,
-    [userId, getStatus(state), password.hash, password.failedCount, pin.hash, pin.failedCount, isPinVoided],
+    [userId, getClientStatus(state), password.hash, password.failedCount, pin.hash, pin.failedCount, isPinVoided],
   );
 }
 

@@ -9,7 +9,7 @@ import { deleteBeneficiaryRow, lockBeneficiary, updateBeneficiaryRow, upsertBene
 import { checkBeneficiary, normalizeBeneficiary, type BeneficiaryDetails } from './beneficiaryRules.js';
 
 interface BeneficiaryEvent {
-  action: 'beneficiary.created' | 'beneficiary.updated' | 'beneficiary.deleted';
+  action: 'beneficiary.saved' | 'beneficiary.updated' | 'beneficiary.deleted';
   userId: string;
   beneficiaryId: string;
   occurredAt: Date;
@@ -28,7 +28,7 @@ function parseBeneficiary(input: Schemas['BeneficiaryInput']): BeneficiaryDetail
 
 export async function saveBeneficiary(transaction: Transaction, userId: string, details: BeneficiaryDetails, now: Date): Promise<Beneficiary> {
   const beneficiary = await upsertBeneficiary(transaction, userId, details, now);
-  await recordBeneficiaryEvent(transaction, { action: 'beneficiary.created', userId, beneficiaryId: beneficiary.id, occurredAt: now });
+  await recordBeneficiaryEvent(transaction, { action: 'beneficiary.saved', userId, beneficiaryId: beneficiary.id, occurredAt: now });
   return beneficiary;
 }
 
