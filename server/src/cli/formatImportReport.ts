@@ -3,7 +3,9 @@ import type { ImportReport, RowError } from '../modules/imports/importTypes.js';
 
 /** Aligns the first column to the left and the others to the right. */
 function formatTable(header: string[], rows: string[][]): string {
-  const widths = header.map((title, index) => Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)));
+  const widths = header.map((title, index) =>
+    Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
+  );
   const alignCell = (cell: string, index: number): string =>
     index === 0 ? cell.padEnd(widths[index] ?? 0) : cell.padStart(widths[index] ?? 0);
   return [header, ...rows].map((row) => row.map(alignCell).join('  ')).join('\n');
@@ -33,7 +35,9 @@ export function formatImportReport(report: ImportReport): string {
   ]);
 
   const sections = [
-    status === 'dry_run' ? `Dry run for ${businessDate}. Nothing was imported.` : `Imported ${businessDate} (import ${id}).`,
+    status === 'dry_run'
+      ? `Dry run for ${businessDate}. Nothing was imported.`
+      : `Imported ${businessDate} (import ${id}).`,
     formatTable(['File', 'Rows', 'Added', 'Changed', 'Removed'], fileRows),
   ];
   if (moveRows.length > 0) {
@@ -42,6 +46,7 @@ export function formatImportReport(report: ImportReport): string {
   for (const { file, ignoredColumns } of files) {
     if (ignoredColumns.length > 0) sections.push(`Ignored columns of ${file}: ${ignoredColumns.join(', ')}`);
   }
-  if (rowErrorCount > 0) sections.push(`Overridden by --force:\n${formatRowErrors(rowErrors, rowErrorCount)}`);
+  if (rowErrorCount > 0)
+    sections.push(`Overridden by --force:\n${formatRowErrors(rowErrors, rowErrorCount)}`);
   return sections.join('\n\n');
 }

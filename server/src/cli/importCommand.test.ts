@@ -22,14 +22,17 @@ beforeEach(() => {
 async function createDirectory(contentByName) {
   const directory = await mkdtemp(join(tmpdir(), 'wrenfield-test-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  for (const [name, content] of Object.entries(contentByName)) await writeFile(join(directory, name), content);
+  for (const [name, content] of Object.entries(contentByName))
+    await writeFile(join(directory, name), content);
   return directory;
 }
 
 async function runImportCommand(directory, { businessDate = '2027-01-04', flags = [] } = {}) {
   const { token } = await createStaffMember();
   const dates = ['--business-date', businessDate, '--extracted-at', `${businessDate}T18:00:00Z`];
-  await createImportCommand().parseAsync([directory, ...dates, '--url', apiUrl, '--token', token, ...flags], { from: 'user' });
+  await createImportCommand().parseAsync([directory, ...dates, '--url', apiUrl, '--token', token, ...flags], {
+    from: 'user',
+  });
   return console.log.mock.lastCall[0];
 }
 
@@ -63,7 +66,11 @@ describe('admin import', () => {
   });
 
   it.each([
-    ['a bad row', { 'fx_rates.csv': `${RATES_CSV}2027-01-04,USD,0,ECB` }, 'fx_rates, line 3, "0": per_eur must be'],
+    [
+      'a bad row',
+      { 'fx_rates.csv': `${RATES_CSV}2027-01-04,USD,0,ECB` },
+      'fx_rates, line 3, "0": per_eur must be',
+    ],
     ['a misspelt file name', { 'fx_rates.csv': RATES_CSV, 'postions.csv': '' }, 'postions.csv is not named'],
     ['two files of one kind', { 'positions.csv': '', 'positions (1).csv': '' }, 'are both positions files'],
     ['no files', {}, 'has no import file'],

@@ -52,12 +52,17 @@ async function buildImportForm(directory: string, options: ImportOptions): Promi
     sizeBytes += blob.size;
   }
   if (MAX_UPLOAD_BYTES && sizeBytes > MAX_UPLOAD_BYTES) {
-    throw new Error(`The files total ${sizeBytes} bytes and the limit is ${MAX_UPLOAD_BYTES}. Split them by portfolio.`);
+    throw new Error(
+      `The files total ${sizeBytes} bytes and the limit is ${MAX_UPLOAD_BYTES}. Split them by portfolio.`,
+    );
   }
   return { formData, sizeBytes };
 }
 
-async function uploadWithProgress({ formData, sizeBytes }: ImportForm, options: AdminApiOptions): Promise<ImportReport> {
+async function uploadWithProgress(
+  { formData, sizeBytes }: ImportForm,
+  options: AdminApiOptions,
+): Promise<ImportReport> {
   const progressBar = createProgressBar('Upload {bar} {percentage}%  {step}  {duration_formatted}');
   const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
     transform: (chunk, controller) => {
@@ -89,7 +94,9 @@ async function uploadWithProgress({ formData, sizeBytes }: ImportForm, options: 
 function rethrowWithRowErrors(error: unknown): never {
   if (!(error instanceof AdminApiError) || !error.body.rowErrors) throw error;
   const { rowErrors, rowErrorCount = rowErrors.length } = error.body;
-  throw new Error(`Nothing was imported. Errors (${rowErrorCount}):\n${formatRowErrors(rowErrors, rowErrorCount)}`);
+  throw new Error(
+    `Nothing was imported. Errors (${rowErrorCount}):\n${formatRowErrors(rowErrors, rowErrorCount)}`,
+  );
 }
 
 async function handleImport(directory: string, options: ImportOptions): Promise<void> {
@@ -102,8 +109,16 @@ export function createImportCommand(): Command {
   const command = new Command('import')
     .description("import a directory of the booking system's files, all or none (needs the role importer)")
     .argument('<directory>', 'holds portfolios.csv, positions.csv, eurofxref.csv and so on')
-    .requiredOption('--business-date <date>', 'the day whose closing figures the files hold', parseBusinessDate)
-    .requiredOption('--extracted-at <time>', 'when the booking system wrote the files, such as 2027-01-07T18:00:00Z', parseExtractionTime)
+    .requiredOption(
+      '--business-date <date>',
+      'the day whose closing figures the files hold',
+      parseBusinessDate,
+    )
+    .requiredOption(
+      '--extracted-at <time>',
+      'when the booking system wrote the files, such as 2027-01-07T18:00:00Z',
+      parseExtractionTime,
+    )
     .option('--dry-run', 'check the files and report, but import nothing')
     .option('--force', 'accept positions that vanish without a transaction, and changes of owner');
   return addAdminApiOptions(command).action(handleImport);

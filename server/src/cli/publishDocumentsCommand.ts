@@ -15,9 +15,7 @@ const MAX_LISTED_ERROR_COUNT = 100;
 type EntryReport = ManifestEntry & EntryResult;
 
 async function readValidEntries(manifestPath: string): Promise<ManifestEntry[]> {
-  const { entries, ignoredColumns, rowErrors } = await readManifest(
-    resolvePathArgument(manifestPath),
-  );
+  const { entries, ignoredColumns, rowErrors } = await readManifest(resolvePathArgument(manifestPath));
   // One invalid row puts the others in doubt: a month-first 12/31 suggests that 01/04 was misread too.
   if (rowErrors.length > 0) {
     const errorList = formatRowErrors(rowErrors.slice(0, MAX_LISTED_ERROR_COUNT), rowErrors.length);

@@ -35,7 +35,14 @@ it.each([
   [['--name', ' '], 'Expected 1 to 100 characters'],
   [['--days', '366'], 'Expected an integer from 1 to 365'],
 ])('refuses to create a token with %j', async (invalidArguments, expectedMessage) => {
-  const output = runCommand('create-token', '--name', 'Priya Shah', '--roles', 'support', ...invalidArguments);
+  const output = runCommand(
+    'create-token',
+    '--name',
+    'Priya Shah',
+    '--roles',
+    'support',
+    ...invalidArguments,
+  );
 
   await expect(output).rejects.toThrow(expectedMessage);
 });

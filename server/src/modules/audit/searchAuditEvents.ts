@@ -20,7 +20,9 @@ export function searchAuditEvents(
 ): Promise<Page<AuditEvent>> {
   const { clientNumber, staffName, from, to } = filter;
   if (from && to && from > to) {
-    throw createValidationError([{ field: 'to', code: 'invalid', message: `to=${to} is before from=${from}` }]);
+    throw createValidationError([
+      { field: 'to', code: 'invalid', message: `to=${to} is before from=${from}` },
+    ]);
   }
   const cursorKeys = decodeCursor(cursor, [isTimestamp, isEventId]);
 

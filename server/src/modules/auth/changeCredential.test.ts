@@ -83,7 +83,9 @@ describe.each([
     await postCredentialChange(client, change);
 
     await runQueuedJobs();
-    expect(sentMail.map(({ subject }) => subject.toLowerCase())).toEqual([expect.stringContaining(otherKind)]);
+    expect(sentMail.map(({ subject }) => subject.toLowerCase())).toEqual([
+      expect.stringContaining(otherKind),
+    ]);
   });
 
   it('requires the current credential in an active session', async () => {
@@ -97,7 +99,10 @@ describe.each([
 
     const response = await postCredentialChange(client, { ...change, currentCredential: WRONG_PIN });
 
-    expect(response).toMatchObject({ status: 422, body: { code: `incorrect_${kind}`, attemptsRemaining: 4 } });
+    expect(response).toMatchObject({
+      status: 422,
+      body: { code: `incorrect_${kind}`, attemptsRemaining: 4 },
+    });
   });
 
   it('locks on the fifth wrong current credential', async () => {

@@ -120,7 +120,10 @@ describe('a wrong password', () => {
   it('is audited along with the lockout that it causes', async () => {
     await postSignIn(await createClient({ failedPasswordCount: 4 }), WRONG_PASSWORD);
 
-    expect(await listAuditRows()).toMatchObject([{ action: 'password.rejected' }, { action: 'client.locked' }]);
+    expect(await listAuditRows()).toMatchObject([
+      { action: 'password.rejected' },
+      { action: 'client.locked' },
+    ]);
   });
 
   it.each([

@@ -16,9 +16,13 @@ interface DetailChange {
   to: string;
 }
 
-function checkClientDetails({ fullName, registeredEmail, dateOfBirth }: ClientDetails, today: CalendarDate): FieldError[] {
+function checkClientDetails(
+  { fullName, registeredEmail, dateOfBirth }: ClientDetails,
+  today: CalendarDate,
+): FieldError[] {
   const fieldErrors: FieldError[] = [];
-  if (fullName === '') fieldErrors.push({ field: 'fullName', code: 'required', message: 'fullName is blank' });
+  if (fullName === '')
+    fieldErrors.push({ field: 'fullName', code: 'required', message: 'fullName is blank' });
   if (!EMAIL_PATTERN.test(registeredEmail)) {
     const message = `registeredEmail=${registeredEmail} is not one address, such as name@example.com`;
     fieldErrors.push({ field: 'registeredEmail', code: 'invalid', message });

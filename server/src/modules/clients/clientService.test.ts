@@ -95,7 +95,9 @@ describe('correcting a client', () => {
     await patchClient(client, NEW_EMAIL);
 
     const change = { field: 'registeredEmail', from: client.registeredEmail, to: 'corrected@example.com' };
-    expect(await listAuditRows()).toMatchObject([{ action: 'client.corrected', details: { changes: [change] } }]);
+    expect(await listAuditRows()).toMatchObject([
+      { action: 'client.corrected', details: { changes: [change] } },
+    ]);
   });
 
   it("returns 409 for another client's user ID", async () => {

@@ -30,7 +30,12 @@ export function createClient(
   return runInTransaction(pool, async (transaction) => {
     const now = clock.now();
     const userId = await insertClient(transaction, parseClientDetails(details, getBankDate(now)), now);
-    await queueTemporaryCredential(transaction, { userId, kind: 'password', isInvitation: true, requestedAt: now });
+    await queueTemporaryCredential(transaction, {
+      userId,
+      kind: 'password',
+      isInvitation: true,
+      requestedAt: now,
+    });
     await recordAuditEvent(transaction, {
       occurredAt: now,
       action: 'client.created',

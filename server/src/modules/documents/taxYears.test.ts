@@ -15,7 +15,11 @@ describe('getTaxYear', () => {
 });
 
 describe('parseTaxYear', () => {
-  it.each([['2025/26', '2025/26'], ['2025-2026', '2025/26'], ['1999/00', '1999/00']])('reads %s as %s', (text, expectedTaxYear) => {
+  it.each([
+    ['2025/26', '2025/26'],
+    ['2025-2026', '2025/26'],
+    ['1999/00', '1999/00'],
+  ])('reads %s as %s', (text, expectedTaxYear) => {
     expect(parseTaxYear(text)).toBe(expectedTaxYear);
   });
 

@@ -3,7 +3,15 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createStaffMember } from '../../../test/factories/accessFactories.js';
 import { createBeneficiary, createPayer, createPayment } from '../../../test/factories/paymentFactories.js';
-import { createDraft, getPayment, postCancellation, postExecution, postRejection, postSubmission, submitPayment } from '../../../test/paymentRequests.js';
+import {
+  createDraft,
+  getPayment,
+  postCancellation,
+  postExecution,
+  postRejection,
+  postSubmission,
+  submitPayment,
+} from '../../../test/paymentRequests.js';
 import { context, requestAs } from '../../../test/testApp.js';
 import { databaseUrl } from '../../../test/testDatabase.js';
 import { queueDuePayments } from './paymentJobs.js';
@@ -33,9 +41,7 @@ async function runOverlapping(overlapCount, startOperations, tableName = 'paymen
   const waitForOverlap = (expectedCount) =>
     vi.waitUntil(async () => {
       await connection.query('SELECT pg_stat_clear_snapshot()');
-      const { rowCount } = await connection.query(
-        SELECT_BLOCKED_TRANSITIONS,
-      );
+      const { rowCount } = await connection.query(SELECT_BLOCKED_TRANSITIONS);
       return rowCount >= expectedCount;
     }, 30_000);
   const results = startOperations(waitForOverlap);
@@ -53,7 +59,9 @@ describe('parallel submissions', () => {
     const payer = await createPayer({ ledgerBalance: '3500.00' });
     const drafts = await repeatRequest(() => createDraft(payer));
 
-    const responses = await runOverlapping(5, () => Promise.all(drafts.map((draft) => postSubmission(payer, draft))));
+    const responses = await runOverlapping(5, () =>
+      Promise.all(drafts.map((draft) => postSubmission(payer, draft))),
+    );
 
     const outcomes = responses.map(({ body }) => body.status ?? body.code).sort();
     expect(outcomes).toEqual([...Array(17).fill('insufficient_funds'), ...Array(3).fill('submitted')]);
@@ -79,7 +87,8 @@ describe('a submission racing the deletion of its beneficiary', () => {
 
     const responses = await runOverlapping(
       2,
-      (waitForOverlap) => Promise.all([postSubmission(payer, draft), waitForOverlap(1).then(deleteBeneficiary)]),
+      (waitForOverlap) =>
+        Promise.all([postSubmission(payer, draft), waitForOverlap(1).then(deleteBeneficiary)]),
       'cash_accounts',
     );
 
@@ -93,7 +102,10 @@ describe('a cancellation racing the job', () => {
     const payment = await submitPayment(payer, { executionDate: '2027-01-11' });
 
     await runOverlapping(2, (waitForOverlap) =>
-      Promise.all([queueDuePayments(MONDAY_CONTEXT), waitForOverlap(1).then(() => postCancellation(payer, payment).expect(409))]),
+      Promise.all([
+        queueDuePayments(MONDAY_CONTEXT),
+        waitForOverlap(1).then(() => postCancellation(payer, payment).expect(409)),
+      ]),
     );
 
     expect(await listStatuses(payer, payment)).toEqual(['submitted', 'pending_approval']);
@@ -106,7 +118,10 @@ describe('a cancellation racing the job', () => {
     await createPayment(payer);
 
     await runOverlapping(2, (waitForOverlap) =>
-      Promise.all([postCancellation(payer, payment).expect(200), waitForOverlap(1).then(() => queueDuePayments(MONDAY_CONTEXT))]),
+      Promise.all([
+        postCancellation(payer, payment).expect(200),
+        waitForOverlap(1).then(() => queueDuePayments(MONDAY_CONTEXT)),
+      ]),
     );
 
     expect(await listStatuses(payer, payment)).toEqual(['submitted', 'cancelled']);
@@ -117,13 +132,20 @@ describe('executions racing rejections', () => {
   it('record the decision of the one request that succeeds', async () => {
     const payer = await createPayer();
     const payment = await createPayment(payer, { status: 'pending_approval' });
-    const approvers = await repeatRequest((_value, index) => createStaffMember({ name: `Approver ${index}` }));
+    const approvers = await repeatRequest((_value, index) =>
+      createStaffMember({ name: `Approver ${index}` }),
+    );
     const decisions = [postExecution, postRejection];
 
-    const responses = await runOverlapping(5, () => Promise.all(approvers.map((approver, index) => decisions[index % 2](approver, payment))));
+    const responses = await runOverlapping(5, () =>
+      Promise.all(approvers.map((approver, index) => decisions[index % 2](approver, payment))),
+    );
 
     const [decidedStatus, ...laterStatuses] = await listStatuses(payer, payment);
     const acceptedStatuses = responses.filter(({ status }) => status !== 409).map(({ body }) => body.status);
-    expect({ acceptedStatuses, laterStatuses }).toEqual({ acceptedStatuses: [decidedStatus], laterStatuses: [] });
+    expect({ acceptedStatuses, laterStatuses }).toEqual({
+      acceptedStatuses: [decidedStatus],
+      laterStatuses: [],
+    });
   });
 });

@@ -50,7 +50,11 @@ describe('queueDuePayments', () => {
 });
 
 describe('deleteExpiredDrafts', () => {
-  it.each([['draft', 1, 1], ['draft', 25, 0], ['submitted', 25, 1]])('given a %s payment of %i hours leaves %i rows', async (status, hours, expectedCount) => {
+  it.each([
+    ['draft', 1, 1],
+    ['draft', 25, 0],
+    ['submitted', 25, 1],
+  ])('given a %s payment of %i hours leaves %i rows', async (status, hours, expectedCount) => {
     await createPayment(await createPayer(), { status });
     clock.advanceTime({ hours });
 

@@ -21,7 +21,11 @@ function queuePaymentBatch({ pool, clock }: ServerContext): Promise<number> {
     const latestSubmissionTime = subMinutes(now, MIN_SUBMISSION_AGE_MINUTES);
     const payments = await lockDuePayments(transaction, getBankDate(now), latestSubmissionTime, BATCH_SIZE);
     for (const payment of payments) {
-      await transitionPayment(transaction, payment, { status: 'pending_approval', actor: { type: 'system' }, occurredAt: now });
+      await transitionPayment(transaction, payment, {
+        status: 'pending_approval',
+        actor: { type: 'system' },
+        occurredAt: now,
+      });
     }
     return payments.length;
   });

@@ -8,7 +8,11 @@ import type { PaymentState } from './transitionPayment.js';
 
 type PaymentSummaryRow = Schemas['PaymentSummary'] & { isOpen: boolean; submittedAt: string };
 
-export async function getStoredPayment(database: Database, userId: string, paymentId: string): Promise<StoredPayment> {
+export async function getStoredPayment(
+  database: Database,
+  userId: string,
+  paymentId: string,
+): Promise<StoredPayment> {
   const payment = await queryOptionalRow<StoredPayment>(
     database,
     `SELECT ${PAYMENT_COLUMNS}
@@ -21,13 +25,25 @@ export async function getStoredPayment(database: Database, userId: string, payme
 }
 
 /** Reads in a second statement, whose snapshot includes the history written by the lock's previous holder. */
-export async function lockPayment(transaction: Transaction, userId: string, paymentId: string): Promise<StoredPayment> {
-  await executeStatement(transaction, 'SELECT FROM payments WHERE id = $1 AND user_id = $2 FOR UPDATE', [paymentId, userId]);
+export async function lockPayment(
+  transaction: Transaction,
+  userId: string,
+  paymentId: string,
+): Promise<StoredPayment> {
+  await executeStatement(transaction, 'SELECT FROM payments WHERE id = $1 AND user_id = $2 FOR UPDATE', [
+    paymentId,
+    userId,
+  ]);
   return getStoredPayment(transaction, userId, paymentId);
 }
 
 /** Skips a payment that a cancellation or another instance has locked. The next run looks at it again. */
-export function lockDuePayments(transaction: Transaction, today: CalendarDate, latestSubmissionTime: Date, rowLimit: number): Promise<PaymentState[]> {
+export function lockDuePayments(
+  transaction: Transaction,
+  today: CalendarDate,
+  latestSubmissionTime: Date,
+  rowLimit: number,
+): Promise<PaymentState[]> {
   return queryRows<PaymentState>(
     transaction,
     `SELECT id, user_id AS "userId", status
@@ -40,7 +56,12 @@ export function lockDuePayments(transaction: Transaction, today: CalendarDate, l
 }
 
 /** `cursorKeys` are null on the first page, where the defaults sort above every row. */
-export function listPaymentSummaries(database: Database, userId: string, cursorKeys: (string | null)[], rowLimit: number): Promise<PaymentSummaryRow[]> {
+export function listPaymentSummaries(
+  database: Database,
+  userId: string,
+  cursorKeys: (string | null)[],
+  rowLimit: number,
+): Promise<PaymentSummaryRow[]> {
   return queryRows<PaymentSummaryRow>(
     database,
     `SELECT id, status, beneficiary_name AS "beneficiaryName", amount, currency, reference,

@@ -3,7 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { checkAmount, checkExecutionDate, checkReference, normalizeReference } from './paymentRules.js';
 
 describe('checkAmount', () => {
-  it.each([['GBP', '0.01'], ['GBP', '3500'], ['JPY', '100'], ['KWD', '1.001']])('accepts %s %s', (currency, amount) => {
+  it.each([
+    ['GBP', '0.01'],
+    ['GBP', '3500'],
+    ['JPY', '100'],
+    ['KWD', '1.001'],
+  ])('accepts %s %s', (currency, amount) => {
     expect(checkAmount('amount', amount, currency)).toEqual([]);
   });
 
@@ -27,9 +32,12 @@ describe('normalizeReference', () => {
     expect(normalizeReference(' INV 2291\n')).toBe('INV 2291');
   });
 
-  it.each(['INV–22', 'INV\u201122', '\u202AINV-\u200B22\u202C'])('reads the pasted %j as INV-22', (reference) => {
-    expect(normalizeReference(reference)).toBe('INV-22');
-  });
+  it.each(['INV–22', 'INV\u201122', '\u202AINV-\u200B22\u202C'])(
+    'reads the pasted %j as INV-22',
+    (reference) => {
+      expect(normalizeReference(reference)).toBe('INV-22');
+    },
+  );
 
   it('straightens a curly apostrophe', () => {
     expect(normalizeReference('ST CEDD’S')).toBe("ST CEDD'S");
@@ -41,7 +49,13 @@ describe('checkReference', () => {
     expect(checkReference(reference)).toEqual([]);
   });
 
-  it.each([['', 'required'], ['a'.repeat(19), 'too_long'], ['INV #1', 'invalid_characters'], ['CAFÉ', 'invalid_characters'], ['A\nB', 'invalid_characters']])('refuses %j as %s', (reference, code) => {
+  it.each([
+    ['', 'required'],
+    ['a'.repeat(19), 'too_long'],
+    ['INV #1', 'invalid_characters'],
+    ['CAFÉ', 'invalid_characters'],
+    ['A\nB', 'invalid_characters'],
+  ])('refuses %j as %s', (reference, code) => {
     expect(checkReference(reference)).toMatchObject([{ code }]);
   });
 });

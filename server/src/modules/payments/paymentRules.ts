@@ -19,24 +19,40 @@ export type PaymentStatus = Schemas['PaymentStatus'];
 
 export function checkAmount(field: string, amount: string, currency: string): FieldError[] {
   if (!AMOUNT_PATTERN.test(amount)) {
-    return createFieldErrors(field, 'invalid', `"${amount}" is not a plain decimal such as 8000.50, of at most 15 integer digits`);
+    return createFieldErrors(
+      field,
+      'invalid',
+      `"${amount}" is not a plain decimal such as 8000.50, of at most 15 integer digits`,
+    );
   }
   if (new Big(amount).lte(0)) return createFieldErrors(field, 'not_positive', `${amount} is not above zero`);
   const [, decimals = ''] = amount.split('.');
   if (decimals.length > getDecimalPlaces(currency)) {
-    return createFieldErrors(field, 'too_many_decimals', `${amount} has more decimals than ${currency} allows`);
+    return createFieldErrors(
+      field,
+      'too_many_decimals',
+      `${amount} has more decimals than ${currency} allows`,
+    );
   }
   return [];
 }
 
 export function normalizeReference(reference: string): string {
-  return removeInvisibleCharacters(reference).replaceAll(/[‘’]/g, "'").replaceAll(/\p{Dash_Punctuation}/gu, '-').replaceAll(/\p{Space_Separator}/gu, ' ').trim();
+  return removeInvisibleCharacters(reference)
+    .replaceAll(/[‘’]/g, "'")
+    .replaceAll(/\p{Dash_Punctuation}/gu, '-')
+    .replaceAll(/\p{Space_Separator}/gu, ' ')
+    .trim();
 }
 
 export function checkReference(reference: string): FieldError[] {
   if (reference === '') return createFieldErrors('reference', 'required', 'is required');
   if (reference.length > MAX_REFERENCE_LENGTH) {
-    return createFieldErrors('reference', 'too_long', `has length=${reference.length}, over ${MAX_REFERENCE_LENGTH}`);
+    return createFieldErrors(
+      'reference',
+      'too_long',
+      `has length=${reference.length}, over ${MAX_REFERENCE_LENGTH}`,
+    );
   }
   if (!REFERENCE_PATTERN.test(reference)) {
     return createFieldErrors('reference', 'invalid_characters', `does not match ${REFERENCE_PATTERN.source}`);

@@ -78,7 +78,10 @@ describe('POST /payments/{id}/cancel', () => {
     clock.setTime('2027-01-10T23:59:59Z');
     const payer = await createPayer();
 
-    const response = await postCancellation(payer, await createPayment(payer, { executionDate: '2027-01-11' }));
+    const response = await postCancellation(
+      payer,
+      await createPayment(payer, { executionDate: '2027-01-11' }),
+    );
 
     expect(response.body.status).toBe('cancelled');
   });
@@ -101,13 +104,19 @@ describe('POST /payments/{id}/cancel', () => {
     expect(response.status).toBe(409);
   });
 
-  it.each(['draft', 'pending_approval', 'executed', 'rejected'])('returns 409 for the status %s', async (status) => {
-    const payer = await createPayer();
+  it.each(['draft', 'pending_approval', 'executed', 'rejected'])(
+    'returns 409 for the status %s',
+    async (status) => {
+      const payer = await createPayer();
 
-    const response = await postCancellation(payer, await createPayment(payer, { status, executionDate: '2027-01-11' }));
+      const response = await postCancellation(
+        payer,
+        await createPayment(payer, { status, executionDate: '2027-01-11' }),
+      );
 
-    expect(response.status).toBe(409);
-  });
+      expect(response.status).toBe(409);
+    },
+  );
 
   it('returns 404 for the payment of another client', async () => {
     const payment = await createPayment(await createPayer(), { executionDate: '2027-01-11' });

@@ -30,12 +30,21 @@ export function presentCommonFields(payment: StoredPayment): CommonFields {
   };
 }
 
-function calculateExchangeRate({ amount, currency, debitAmount, debitCurrency }: StoredPayment): string | null {
+function calculateExchangeRate({
+  amount,
+  currency,
+  debitAmount,
+  debitCurrency,
+}: StoredPayment): string | null {
   if (currency === debitCurrency) return null;
   return new Big(debitAmount).div(amount).prec(RATE_SIGNIFICANT_DIGITS).toFixed();
 }
 
-export function presentPayment(payment: StoredPayment, warnings: Payment['warnings'], today: CalendarDate): Payment {
+export function presentPayment(
+  payment: StoredPayment,
+  warnings: Payment['warnings'],
+  today: CalendarDate,
+): Payment {
   return {
     ...presentCommonFields(payment),
     cashAccountId: payment.cashAccountId,
@@ -45,7 +54,10 @@ export function presentPayment(payment: StoredPayment, warnings: Payment['warnin
     exchangeRate: calculateExchangeRate(payment),
     cancellableUntil: getLastCancellationDate(payment, today),
     warnings,
-    history: payment.history.map(({ status, occurredAt }) => ({ status, occurredAt: new Date(occurredAt).toISOString() })),
+    history: payment.history.map(({ status, occurredAt }) => ({
+      status,
+      occurredAt: new Date(occurredAt).toISOString(),
+    })),
     createdAt: payment.createdAt.toISOString(),
     currentDate: today,
   };

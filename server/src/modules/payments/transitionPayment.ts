@@ -35,7 +35,11 @@ interface Transition {
 }
 
 /** The only writer of a payment's status. It also writes the history row and the audit row. */
-export async function transitionPayment(transaction: Transaction, payment: PaymentState, { status, actor, occurredAt, debit, bookedAt, rejectReason }: Transition): Promise<void> {
+export async function transitionPayment(
+  transaction: Transaction,
+  payment: PaymentState,
+  { status, actor, occurredAt, debit, bookedAt, rejectReason }: Transition,
+): Promise<void> {
   const { previousStatus, auditAction } = TRANSITION_RULES[status];
   // A second UPDATE of the row would check its foreign keys again. That locks the beneficiary, and deadlocks
   // with a deletion that holds the beneficiary and waits for this payment.
@@ -45,10 +49,22 @@ export async function transitionPayment(transaction: Transaction, payment: Payme
      SET status = $3, submitted_at = coalesce(submitted_at, $4), booked_at = $5, reject_reason = $6,
        debit_amount = coalesce($7, debit_amount), is_debit_indicative = coalesce($8, is_debit_indicative)
      WHERE id = $1 AND status = $2`,
-    [payment.id, previousStatus, status, occurredAt, bookedAt, rejectReason, debit?.debitAmount, debit?.isDebitIndicative],
+    [
+      payment.id,
+      previousStatus,
+      status,
+      occurredAt,
+      bookedAt,
+      rejectReason,
+      debit?.debitAmount,
+      debit?.isDebitIndicative,
+    ],
   );
   if (rowCount === 0) {
-    throw new ApiError('invalid_transition', `paymentId=${payment.id} with status=${payment.status} cannot become ${status}`);
+    throw new ApiError(
+      'invalid_transition',
+      `paymentId=${payment.id} with status=${payment.status} cannot become ${status}`,
+    );
   }
   await executeStatement(
     transaction,
@@ -56,5 +72,11 @@ export async function transitionPayment(transaction: Transaction, payment: Payme
      VALUES ($1, $2, $3, $4, $5)`,
     [payment.id, status, occurredAt, actor.type, actor.type === 'staff' ? actor.name : null],
   );
-  await recordAuditEvent(transaction, { occurredAt, action: auditAction, actor, userId: payment.userId, details: { paymentId: payment.id, debitAmount: debit?.debitAmount, bookedAt } });
+  await recordAuditEvent(transaction, {
+    occurredAt,
+    action: auditAction,
+    actor,
+    userId: payment.userId,
+    details: { paymentId: payment.id, debitAmount: debit?.debitAmount, bookedAt },
+  });
 }

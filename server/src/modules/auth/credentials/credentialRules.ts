@@ -57,5 +57,6 @@ export function findViolatedRule(kind: CredentialKind, credential: string): Cred
 
 export function assertCredentialValid(kind: CredentialKind, credential: string, field: string): void {
   const rule = findViolatedRule(kind, credential);
-  if (rule) throw createValidationError([{ field, code: rule.code, message: `${field} ${rule.requirement}` }]);
+  if (rule)
+    throw createValidationError([{ field, code: rule.code, message: `${field} ${rule.requirement}` }]);
 }

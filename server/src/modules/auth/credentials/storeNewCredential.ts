@@ -39,6 +39,9 @@ export async function storeNewCredential(
   await saveCredentialState(transaction, user.id, replaceHash(user, kind, await hashCredential(credential)));
   await voidResetRequests(transaction, user.id, [kind], now);
   await deleteOtherSessions(transaction, session);
-  await recordClientEvent(attempt, session.state === 'pin_setup_required' ? 'pin.created' : `${kind}.changed`);
+  await recordClientEvent(
+    attempt,
+    session.state === 'pin_setup_required' ? 'pin.created' : `${kind}.changed`,
+  );
   return undefined;
 }

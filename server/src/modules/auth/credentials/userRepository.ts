@@ -55,7 +55,15 @@ export async function saveCredentialState(
      SET status = $2, password_hash = $3, failed_password_count = $4,
        pin_hash = $5, failed_pin_count = $6, is_pin_voided = $7
      WHERE id = $1`,
-    [userId, getClientStatus(state), password.hash, password.failedCount, pin.hash, pin.failedCount, isPinVoided],
+    [
+      userId,
+      getClientStatus(state),
+      password.hash,
+      password.failedCount,
+      pin.hash,
+      pin.failedCount,
+      isPinVoided,
+    ],
   );
 }
 

@@ -78,16 +78,19 @@ describe('10 parallel matching requests', () => {
 it.each([
   [23, 3],
   [24, 4],
-])('after a fourth request of either kind %i hours later has sent %i e-mails', async (hours, expectedCount) => {
-  const client = await createClient();
-  await repeatInParallel(3, () => postRecovery(client, 'password'));
-  clock.advanceTime({ hours });
+])(
+  'after a fourth request of either kind %i hours later has sent %i e-mails',
+  async (hours, expectedCount) => {
+    const client = await createClient();
+    await repeatInParallel(3, () => postRecovery(client, 'password'));
+    clock.advanceTime({ hours });
 
-  await postRecovery(client, 'pin');
+    await postRecovery(client, 'pin');
 
-  await runQueuedJobs();
-  expect(sentMail).toHaveLength(expectedCount);
-});
+    await runQueuedJobs();
+    expect(sentMail).toHaveLength(expectedCount);
+  },
+);
 
 it('changes no status, counter or credential', async () => {
   const client = await createClient({ ...PASSWORD_LOCKOUT, failedPinCount: 2 });
@@ -117,7 +120,9 @@ describe('the audit trail', () => {
 
     await postRecovery({ externalId, dateOfBirth: '1968-04-23' });
 
-    expect(await listAuditRows()).toMatchObject([{ action: 'temporary_password.refused', details: { reason } }]);
+    expect(await listAuditRows()).toMatchObject([
+      { action: 'temporary_password.refused', details: { reason } },
+    ]);
   });
 
   it('gives request_limit_reached as the reason for refusing a fourth request', async () => {

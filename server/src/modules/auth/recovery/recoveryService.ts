@@ -25,7 +25,10 @@ export async function queueTemporaryCredential(
   await enqueueJob(transaction, SEND_CREDENTIAL_MAIL_JOB, { userId: request.userId });
 }
 
-async function findRefusalReason({ transaction, user, now }: Attempt, dateOfBirth: string): Promise<string | undefined> {
+async function findRefusalReason(
+  { transaction, user, now }: Attempt,
+  dateOfBirth: string,
+): Promise<string | undefined> {
   if (user.dateOfBirth !== dateOfBirth) return 'date_of_birth_mismatch';
   if (user.isSuspended) return 'account_suspended';
   const windowStart = subHours(now, RECOVERY_WINDOW_HOURS);
@@ -49,7 +52,12 @@ export async function requestRecovery(
     // The reply is neutral, so only this row can tell staff why a client received no mail.
     if (reason) return recordClientEvent(attempt, `temporary_${kind}.refused`, { reason });
 
-    await queueTemporaryCredential(transaction, { userId: user.id, kind, isInvitation: false, requestedAt: now });
+    await queueTemporaryCredential(transaction, {
+      userId: user.id,
+      kind,
+      isInvitation: false,
+      requestedAt: now,
+    });
     await recordClientEvent(attempt, `temporary_${kind}.requested`);
   });
   await replyDelay;

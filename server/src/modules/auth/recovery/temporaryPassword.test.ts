@@ -73,7 +73,10 @@ it('cannot become the new password', async () => {
   const temporaryPassword = await receiveTemporaryCredential(client, 'password');
   const session = await signIn(client, temporaryPassword);
 
-  const response = await postCredentialChange(session, { kind: 'password', newCredential: temporaryPassword });
+  const response = await postCredentialChange(session, {
+    kind: 'password',
+    newCredential: temporaryPassword,
+  });
 
   expect(response.body.fieldErrors).toMatchObject([{ code: 'unchanged' }]);
 });

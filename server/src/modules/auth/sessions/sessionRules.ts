@@ -20,7 +20,8 @@ export function applyTimeouts(storedSession: Session | undefined, now: Date): Se
     throw new ApiError('unauthenticated', 'session token is unknown, expired or revoked');
   }
   if (differenceInSeconds(now, storedSession.lastActiveAt) < IDLE_TIMEOUT_SECONDS) return storedSession;
-  if (storedSession.state !== 'active') throw new ApiError('unauthenticated', 'unfinished sign-in has expired');
+  if (storedSession.state !== 'active')
+    throw new ApiError('unauthenticated', 'unfinished sign-in has expired');
   return { ...storedSession, state: 'pin_required' };
 }
 

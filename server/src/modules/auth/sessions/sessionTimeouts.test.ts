@@ -127,13 +127,16 @@ describe('keep-alive', () => {
 });
 
 describe('sign-out', () => {
-  it.each(['active', 'pin_required', 'password_change_required'])('ends a session that is %s', async (state) => {
-    const client = await createSession(await createClient(), { state });
+  it.each(['active', 'pin_required', 'password_change_required'])(
+    'ends a session that is %s',
+    async (state) => {
+      const client = await createSession(await createClient(), { state });
 
-    await requestAs(client).post('/auth/sign-out');
+      await requestAs(client).post('/auth/sign-out');
 
-    expect(await getSessionState(client)).toBe('unauthenticated');
-  });
+      expect(await getSessionState(client)).toBe('unauthenticated');
+    },
+  );
 
   it("leaves the client's other sessions", async () => {
     const otherSession = await createSignedInClient();

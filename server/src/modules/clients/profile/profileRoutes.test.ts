@@ -100,7 +100,10 @@ describe('GET /me/security-events', () => {
     await postSignIn(client, WRONG_PASSWORD);
     await signIn(client);
 
-    expect(await listSecurityEvents(client)).toMatchObject([{ type: 'signed_in' }, { type: 'password_rejected' }]);
+    expect(await listSecurityEvents(client)).toMatchObject([
+      { type: 'signed_in' },
+      { type: 'password_rejected' },
+    ]);
   });
 
   it('shows an action by staff without their name', async () => {

@@ -4,7 +4,13 @@ import type { Transaction } from '../../../database/runInTransaction.js';
 import { ApiError } from '../../../http/ApiError.js';
 import type { Schemas } from '../../../http/apiTypes.js';
 import type { PaymentStatus } from '../paymentRules.js';
-import { IS_POSSIBLE_DUPLICATE, OTHER_PAYMENTS_TO_DESTINATION, PAYMENT_COLUMNS, PAYMENT_TABLES, type StoredPayment } from '../paymentSql.js';
+import {
+  IS_POSSIBLE_DUPLICATE,
+  OTHER_PAYMENTS_TO_DESTINATION,
+  PAYMENT_COLUMNS,
+  PAYMENT_TABLES,
+  type StoredPayment,
+} from '../paymentSql.js';
 
 export interface FlaggedPayment extends StoredPayment {
   clientNumber: string;
@@ -58,7 +64,13 @@ const SELECT_FLAGGED_PAYMENTS = `
   FROM ${PAYMENT_TABLES}`;
 
 /** `cursorKeys` are null on the first page, where the default sorts below every row. */
-export function listFlaggedPayments(database: Database, today: CalendarDate, status: PaymentStatus, cursorKeys: (string | null)[], rowLimit: number): Promise<FlaggedPayment[]> {
+export function listFlaggedPayments(
+  database: Database,
+  today: CalendarDate,
+  status: PaymentStatus,
+  cursorKeys: (string | null)[],
+  rowLimit: number,
+): Promise<FlaggedPayment[]> {
   return queryRows<FlaggedPayment>(
     database,
     `${SELECT_FLAGGED_PAYMENTS}
@@ -70,14 +82,26 @@ export function listFlaggedPayments(database: Database, today: CalendarDate, sta
   );
 }
 
-export async function getFlaggedPayment(database: Database, today: CalendarDate, paymentId: string): Promise<FlaggedPayment> {
-  const payment = await queryOptionalRow<FlaggedPayment>(database, `${SELECT_FLAGGED_PAYMENTS} WHERE payment.id = $2 AND payment.status <> 'draft'`, [today, paymentId]);
+export async function getFlaggedPayment(
+  database: Database,
+  today: CalendarDate,
+  paymentId: string,
+): Promise<FlaggedPayment> {
+  const payment = await queryOptionalRow<FlaggedPayment>(
+    database,
+    `${SELECT_FLAGGED_PAYMENTS} WHERE payment.id = $2 AND payment.status <> 'draft'`,
+    [today, paymentId],
+  );
   if (!payment) throw new ApiError('not_found', `paymentId=${paymentId} was not found`);
   return payment;
 }
 
 /** Reads in a second statement, whose snapshot includes the history written by the lock's previous holder. */
-export async function lockFlaggedPayment(transaction: Transaction, today: CalendarDate, paymentId: string): Promise<FlaggedPayment> {
+export async function lockFlaggedPayment(
+  transaction: Transaction,
+  today: CalendarDate,
+  paymentId: string,
+): Promise<FlaggedPayment> {
   await executeStatement(transaction, 'SELECT FROM payments WHERE id = $1 FOR UPDATE', [paymentId]);
   return getFlaggedPayment(transaction, today, paymentId);
 }

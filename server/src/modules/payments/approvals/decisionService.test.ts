@@ -3,7 +3,14 @@ import { describe, expect, it } from 'vitest';
 import { listAuditRows } from '../../../../test/authRequests.js';
 import { createStaffMember } from '../../../../test/factories/accessFactories.js';
 import { createPayer, createPayment } from '../../../../test/factories/paymentFactories.js';
-import { getErrorCodesByField, getPayment, listAuditEvents, postExecution, postRejection, submitPayment } from '../../../../test/paymentRequests.js';
+import {
+  getErrorCodesByField,
+  getPayment,
+  listAuditEvents,
+  postExecution,
+  postRejection,
+  submitPayment,
+} from '../../../../test/paymentRequests.js';
 import { context, requestAs } from '../../../../test/testApp.js';
 import { clock } from '../../../../test/testClock.js';
 import { queueDuePayments } from '../paymentJobs.js';
@@ -12,7 +19,11 @@ const EURO_PAYMENT = { currency: 'EUR', debitAmount: '850.00', isDebitIndicative
 
 async function createPendingPayment(overrides = {}) {
   const payer = await createPayer();
-  const payment = await createPayment(payer, { status: 'pending_approval', submittedAt: '2027-01-08T09:00:00Z', ...overrides });
+  const payment = await createPayment(payer, {
+    status: 'pending_approval',
+    submittedAt: '2027-01-08T09:00:00Z',
+    ...overrides,
+  });
   return { payer, payment, approver: await createStaffMember() };
 }
 
@@ -27,8 +38,18 @@ describe('POST /admin/payments/{id}/execute', () => {
 
     expect(response.body.history).toEqual([
       { status: 'submitted', occurredAt: '2027-01-08T10:00:00.000Z', actorType: 'client', staffName: null },
-      { status: 'pending_approval', occurredAt: '2027-01-08T10:02:00.000Z', actorType: 'system', staffName: null },
-      { status: 'executed', occurredAt: '2027-01-08T10:03:00.000Z', actorType: 'staff', staffName: 'Priya Shah' },
+      {
+        status: 'pending_approval',
+        occurredAt: '2027-01-08T10:02:00.000Z',
+        actorType: 'system',
+        staffName: null,
+      },
+      {
+        status: 'executed',
+        occurredAt: '2027-01-08T10:03:00.000Z',
+        actorType: 'staff',
+        staffName: 'Priya Shah',
+      },
     ]);
   });
 
@@ -45,14 +66,20 @@ describe('POST /admin/payments/{id}/execute', () => {
 
     await postExecution(approver, payment, { debitAmount: '853.20' });
 
-    expect(await getPayment(payer, payment)).toMatchObject({ debitAmount: '853.20', isDebitIndicative: false });
+    expect(await getPayment(payer, payment)).toMatchObject({
+      debitAmount: '853.20',
+      isDebitIndicative: false,
+    });
   });
 
   it.each([
     [{ bookedAt: '2027-01-08T10:00:01Z' }, { bookedAt: 'in_future' }],
     [{ bookedAt: '2027-01-08T08:59:59Z' }, { bookedAt: 'before_submission' }],
     [{ debitAmount: '999.00' }, { debitAmount: 'conflicting' }],
-    [{ bookedAt: '2027-01-09T10:00:00Z', debitAmount: '1.001' }, { bookedAt: 'in_future', debitAmount: 'too_many_decimals' }],
+    [
+      { bookedAt: '2027-01-09T10:00:00Z', debitAmount: '1.001' },
+      { bookedAt: 'in_future', debitAmount: 'too_many_decimals' },
+    ],
   ])('refuses %j', async (execution, expectedErrors) => {
     const { payment, approver } = await createPendingPayment();
 
@@ -87,7 +114,10 @@ describe('POST /admin/payments/{id}/execute', () => {
   });
 
   it('returns 409 for a payment that is not due yet', async () => {
-    const { payment, approver } = await createPendingPayment({ status: 'submitted', executionDate: '2027-01-11' });
+    const { payment, approver } = await createPendingPayment({
+      status: 'submitted',
+      executionDate: '2027-01-11',
+    });
 
     const response = await postExecution(approver, payment);
 
@@ -100,7 +130,9 @@ describe('POST /admin/payments/{id}/execute', () => {
 
     await postExecution(approver, payment).expect(200);
 
-    expect(await listAuditEvents('payment.')).toEqual([{ action: 'payment.executed', staffName: 'Priya Shah' }]);
+    expect(await listAuditEvents('payment.')).toEqual([
+      { action: 'payment.executed', staffName: 'Priya Shah' },
+    ]);
   });
 
   it('returns 409 when a colleague has executed the payment', async () => {
@@ -112,14 +144,17 @@ describe('POST /admin/payments/{id}/execute', () => {
     expect(response.status).toBe(409);
   });
 
-  it.each([{ debitAmount: '860.00' }, { bookedAt: '2027-01-08T09:30:00Z' }])('returns 409 for a second execution with %j', async (execution) => {
-    const { payment, approver } = await createPendingPayment(EURO_PAYMENT);
-    await postExecution(approver, payment);
+  it.each([{ debitAmount: '860.00' }, { bookedAt: '2027-01-08T09:30:00Z' }])(
+    'returns 409 for a second execution with %j',
+    async (execution) => {
+      const { payment, approver } = await createPendingPayment(EURO_PAYMENT);
+      await postExecution(approver, payment);
 
-    const response = await postExecution(approver, payment, execution);
+      const response = await postExecution(approver, payment, execution);
 
-    expect(response.status).toBe(409);
-  });
+      expect(response.status).toBe(409);
+    },
+  );
 
   it.each(['submitted', 'rejected', 'cancelled'])('returns 409 for a %s payment', async (status) => {
     const { payment, approver } = await createPendingPayment({ status });
@@ -136,7 +171,10 @@ describe('POST /admin/payments/{id}/reject', () => {
 
     await postRejection(approver, payment, ' The name does not match. ');
 
-    expect(await getPayment(payer, payment)).toMatchObject({ status: 'rejected', rejectReason: 'The name does not match.' });
+    expect(await getPayment(payer, payment)).toMatchObject({
+      status: 'rejected',
+      rejectReason: 'The name does not match.',
+    });
   });
 
   it('refuses a blank reason', async () => {
@@ -153,7 +191,9 @@ describe('POST /admin/payments/{id}/reject', () => {
 
     await postRejection(approver, payment).expect(200);
 
-    expect(await listAuditEvents('payment.')).toEqual([{ action: 'payment.rejected', staffName: 'Priya Shah' }]);
+    expect(await listAuditEvents('payment.')).toEqual([
+      { action: 'payment.rejected', staffName: 'Priya Shah' },
+    ]);
   });
 
   it.each(['submitted', 'executed', 'cancelled'])('returns 409 for a %s payment', async (status) => {

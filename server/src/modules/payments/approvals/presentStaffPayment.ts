@@ -12,6 +12,9 @@ export function presentStaffPayment(payment: FlaggedPayment): StaffPayment {
     clientName: payment.clientName,
     debitAccount: { accountId: payment.accountExternalId, ibanOrAccount: payment.ibanOrAccount },
     bookedAt: payment.bookedAt?.toISOString() ?? null,
-    history: payment.history.map((event) => ({ ...event, occurredAt: new Date(event.occurredAt).toISOString() })),
+    history: payment.history.map((event) => ({
+      ...event,
+      occurredAt: new Date(event.occurredAt).toISOString(),
+    })),
   };
 }

@@ -8,7 +8,10 @@ import { clock } from '../../../../test/testClock.js';
 import { insertRow, pool } from '../../../../test/testDatabase.js';
 
 async function getQueue(query = {}) {
-  const response = await requestAs(await createStaffMember()).get('/admin/payments').query(query).expect(200);
+  const response = await requestAs(await createStaffMember())
+    .get('/admin/payments')
+    .query(query)
+    .expect(200);
   return response.body;
 }
 
@@ -20,7 +23,11 @@ async function listQueueFlags() {
 /** Creates a pending payment that has no flag, because the bank paid the same account last month. */
 async function createUnflaggedPayment(accountOverrides) {
   const payer = await createPayer(accountOverrides);
-  await createPayment(payer, { status: 'executed', submittedAt: '2026-12-01T10:00Z', bookedAt: '2026-12-01T11:00Z' });
+  await createPayment(payer, {
+    status: 'executed',
+    submittedAt: '2026-12-01T10:00Z',
+    bookedAt: '2026-12-01T11:00Z',
+  });
   await createPayment(payer, { status: 'pending_approval' });
   return payer;
 }
@@ -31,7 +38,9 @@ describe('GET /admin/payments', () => {
 
     const { items } = await getQueue();
 
-    expect(items).toMatchObject([{ debitAccount: { ibanOrAccount: '20004417' }, beneficiary: UK_BENEFICIARY }]);
+    expect(items).toMatchObject([
+      { debitAccount: { ibanOrAccount: '20004417' }, beneficiary: UK_BENEFICIARY },
+    ]);
   });
 
   it('pages through pending payments by due date', async () => {
@@ -58,7 +67,9 @@ describe('GET /admin/payments', () => {
   it('is audited', async () => {
     await getQueue();
 
-    expect(await listAuditEvents('payment')).toEqual([{ action: 'payment_queue.viewed', staffName: 'Priya Shah' }]);
+    expect(await listAuditEvents('payment')).toEqual([
+      { action: 'payment_queue.viewed', staffName: 'Priya Shah' },
+    ]);
   });
 
   it('needs the role approver', async () => {
@@ -83,9 +94,18 @@ describe('the flags of a queued payment', () => {
     expect(await listQueueFlags()).toEqual([['possible_duplicate'], ['possible_duplicate']]);
   });
 
-  it.each([['2027-01-05T10:00:01Z', ['recent_recovery']], ['2027-01-05T10:00:00Z', []], [null, []]])('for a temporary credential used at %s are %j', async (usedAt, expectedFlags) => {
+  it.each([
+    ['2027-01-05T10:00:01Z', ['recent_recovery']],
+    ['2027-01-05T10:00:00Z', []],
+    [null, []],
+  ])('for a temporary credential used at %s are %j', async (usedAt, expectedFlags) => {
     const { client } = await createUnflaggedPayment();
-    await insertRow('credential_reset_requests', { userId: client.id, kind: 'password', requestedAt: '2027-01-05T09:00Z', usedAt });
+    await insertRow('credential_reset_requests', {
+      userId: client.id,
+      kind: 'password',
+      requestedAt: '2027-01-05T09:00Z',
+      usedAt,
+    });
 
     expect(await listQueueFlags()).toEqual([expectedFlags]);
   });
@@ -96,7 +116,13 @@ describe('the flags of a queued payment', () => {
   ])('after the use of %s, sent at %s, are %j', async (_description, requestedAt, expectedFlags) => {
     const { client } = await createUnflaggedPayment();
     await pool.query(`UPDATE users SET created_at = '2027-01-06T09:00Z'`);
-    await insertRow('credential_reset_requests', { userId: client.id, kind: 'password', isInvitation: true, requestedAt, usedAt: clock.now() });
+    await insertRow('credential_reset_requests', {
+      userId: client.id,
+      kind: 'password',
+      isInvitation: true,
+      requestedAt,
+      usedAt: clock.now(),
+    });
 
     expect(await listQueueFlags()).toEqual([expectedFlags]);
   });
@@ -123,7 +149,10 @@ describe('the flags of a queued payment', () => {
 });
 
 describe('GET /admin/payments/{id}', () => {
-  it.each([['submitted', 200], ['draft', 404]])('answers a %s payment with %i', async (status, expectedStatus) => {
+  it.each([
+    ['submitted', 200],
+    ['draft', 404],
+  ])('answers a %s payment with %i', async (status, expectedStatus) => {
     const { id } = await createPayment(await createPayer(), { status });
 
     const response = await requestAs(await createStaffMember()).get(`/admin/payments/${id}`);

@@ -17,7 +17,13 @@ export function listPaymentQueue(
 ): Promise<Schemas['StaffPaymentPage']> {
   return runInTransaction(pool, async (transaction) => {
     const cursorKeys = decodeCursor(cursor, [isCalendarDate, isTimestamp, isUuid]);
-    const rows = await listFlaggedPayments(transaction, getBankDate(clock.now()), status, cursorKeys, limit + 1);
+    const rows = await listFlaggedPayments(
+      transaction,
+      getBankDate(clock.now()),
+      status,
+      cursorKeys,
+      limit + 1,
+    );
     const page = createPage(rows, limit, (row) => [row.executionDate, row.submittedAt.toISOString(), row.id]);
     await recordAuditEvent(transaction, {
       occurredAt: clock.now(),
@@ -30,7 +36,11 @@ export function listPaymentQueue(
   });
 }
 
-export function getStaffPayment({ pool, clock }: ServerContext, staffName: string, paymentId: string): Promise<StaffPayment> {
+export function getStaffPayment(
+  { pool, clock }: ServerContext,
+  staffName: string,
+  paymentId: string,
+): Promise<StaffPayment> {
   return runInTransaction(pool, async (transaction) => {
     const payment = await getFlaggedPayment(transaction, getBankDate(clock.now()), paymentId);
     await recordAuditEvent(transaction, {

@@ -1,4 +1,10 @@
-import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../../../database/queries.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../../database/queries.js';
 import type { Transaction } from '../../../database/runInTransaction.js';
 import { ApiError } from '../../../http/ApiError.js';
 import type { Schemas } from '../../../http/apiTypes.js';
@@ -19,7 +25,11 @@ export function listBeneficiaries(database: Database, userId: string): Promise<B
   );
 }
 
-export async function lockBeneficiary(transaction: Transaction, userId: string, beneficiaryId: string): Promise<Beneficiary> {
+export async function lockBeneficiary(
+  transaction: Transaction,
+  userId: string,
+  beneficiaryId: string,
+): Promise<Beneficiary> {
   const beneficiary = await queryOptionalRow<Beneficiary>(
     transaction,
     `SELECT ${BENEFICIARY_COLUMNS}
@@ -33,7 +43,12 @@ export async function lockBeneficiary(transaction: Transaction, userId: string, 
 }
 
 /** A beneficiary with the same name and account is reused, and takes the new BIC if there is one. */
-export function upsertBeneficiary(transaction: Transaction, userId: string, details: BeneficiaryDetails, now: Date): Promise<Beneficiary> {
+export function upsertBeneficiary(
+  transaction: Transaction,
+  userId: string,
+  details: BeneficiaryDetails,
+  now: Date,
+): Promise<Beneficiary> {
   return queryRow<Beneficiary>(
     transaction,
     `INSERT INTO beneficiaries (user_id, name, sort_code, account_number, iban, bic, created_at)
@@ -45,7 +60,11 @@ export function upsertBeneficiary(transaction: Transaction, userId: string, deta
   );
 }
 
-export function updateBeneficiaryRow(transaction: Transaction, beneficiaryId: string, details: BeneficiaryDetails): Promise<Beneficiary> {
+export function updateBeneficiaryRow(
+  transaction: Transaction,
+  beneficiaryId: string,
+  details: BeneficiaryDetails,
+): Promise<Beneficiary> {
   return queryRow<Beneficiary>(
     transaction,
     `UPDATE beneficiaries

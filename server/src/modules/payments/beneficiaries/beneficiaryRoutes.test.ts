@@ -1,8 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient, createSignedInClient } from '../../../../test/factories/accessFactories.js';
-import { createBeneficiary, createPayer, UK_BENEFICIARY } from '../../../../test/factories/paymentFactories.js';
-import { getErrorCodesByField, getPayment, listAuditEvents, submitPayment } from '../../../../test/paymentRequests.js';
+import {
+  createBeneficiary,
+  createPayer,
+  UK_BENEFICIARY,
+} from '../../../../test/factories/paymentFactories.js';
+import {
+  getErrorCodesByField,
+  getPayment,
+  listAuditEvents,
+  submitPayment,
+} from '../../../../test/paymentRequests.js';
 import { requestAs } from '../../../../test/testApp.js';
 import { countRows } from '../../../../test/testDatabase.js';
 
@@ -39,7 +48,9 @@ describe('POST /beneficiaries', () => {
   it('stores bank details in canonical form', async () => {
     const client = await createSignedInClient();
 
-    const response = await requestAs(client).post('/beneficiaries').send({ ...UK_BENEFICIARY, sortCode: '40-12-76' });
+    const response = await requestAs(client)
+      .post('/beneficiaries')
+      .send({ ...UK_BENEFICIARY, sortCode: '40-12-76' });
 
     expect(response).toMatchObject({ status: 201, body: { sortCode: '401276', iban: null } });
   });
@@ -56,9 +67,16 @@ describe('POST /beneficiaries', () => {
   it('names every invalid field at once', async () => {
     const client = await createSignedInClient();
 
-    const response = await requestAs(client).post('/beneficiaries').send({ name: '', sortCode: '1', bic: 'X' });
+    const response = await requestAs(client)
+      .post('/beneficiaries')
+      .send({ name: '', sortCode: '1', bic: 'X' });
 
-    expect(getErrorCodesByField(response)).toEqual({ name: 'required', sortCode: 'invalid', accountNumber: 'required', bic: 'invalid' });
+    expect(getErrorCodesByField(response)).toEqual({
+      name: 'required',
+      sortCode: 'invalid',
+      accountNumber: 'required',
+      bic: 'invalid',
+    });
   });
 });
 
@@ -69,7 +87,13 @@ describe('PUT /beneficiaries/{id}', () => {
 
     const response = await requestAs(client).put(`/beneficiaries/${id}`).send(FRENCH_BENEFICIARY);
 
-    expect(response.body).toEqual({ id, ...FRENCH_BENEFICIARY, sortCode: null, accountNumber: null, bic: null });
+    expect(response.body).toEqual({
+      id,
+      ...FRENCH_BENEFICIARY,
+      sortCode: null,
+      accountNumber: null,
+      bic: null,
+    });
   });
 
   it('refuses the details of another saved beneficiary', async () => {
@@ -85,7 +109,10 @@ describe('PUT /beneficiaries/{id}', () => {
   it('changes no existing payment', async () => {
     const { payer, beneficiary, payment } = await paySavedBeneficiary();
 
-    await requestAs(payer.client).put(`/beneficiaries/${beneficiary.id}`).send(FRENCH_BENEFICIARY).expect(200);
+    await requestAs(payer.client)
+      .put(`/beneficiaries/${beneficiary.id}`)
+      .send(FRENCH_BENEFICIARY)
+      .expect(200);
 
     expect(await getPayment(payer, payment)).toEqual(payment);
   });
@@ -93,7 +120,9 @@ describe('PUT /beneficiaries/{id}', () => {
   it('returns 404 for the beneficiary of another client', async () => {
     const { id } = await createBeneficiary(await createClient());
 
-    const response = await requestAs(await createSignedInClient()).put(`/beneficiaries/${id}`).send(FRENCH_BENEFICIARY);
+    const response = await requestAs(await createSignedInClient())
+      .put(`/beneficiaries/${id}`)
+      .send(FRENCH_BENEFICIARY);
 
     expect(response.status).toBe(404);
   });

@@ -11,11 +11,18 @@ function listErrors(input) {
 }
 
 describe('normalizeBeneficiary', () => {
-  it.each(['40-12-76', '40 12 76', '40–12–76', '40.12.76', '\u202a401276\u202c\n'])('reads the sort code %j', (sortCode) => {
-    expect(normalizeBeneficiary({ name: 'A', sortCode }).sortCode).toBe('401276');
-  });
+  it.each(['40-12-76', '40 12 76', '40–12–76', '40.12.76', '\u202a401276\u202c\n'])(
+    'reads the sort code %j',
+    (sortCode) => {
+      expect(normalizeBeneficiary({ name: 'A', sortCode }).sortCode).toBe('401276');
+    },
+  );
 
-  it.each(['gb29 nwbk 6016 1331 9268 19', 'GB29-NWBK-6016-1331-9268-19', 'IBAN: GB29\u00a0NWBK60161331926819'])('reads the IBAN %j', (iban) => {
+  it.each([
+    'gb29 nwbk 6016 1331 9268 19',
+    'GB29-NWBK-6016-1331-9268-19',
+    'IBAN: GB29\u00a0NWBK60161331926819',
+  ])('reads the IBAN %j', (iban) => {
     expect(normalizeBeneficiary({ name: 'A', iban }).iban).toBe('GB29NWBK60161331926819');
   });
 

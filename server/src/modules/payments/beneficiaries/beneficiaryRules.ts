@@ -49,7 +49,11 @@ function checkIban(iban: string): FieldError[] {
   const countryCode = iban.slice(0, 2);
   if (isValid) return [];
   if (errorCodes.includes(ValidationErrorsIBAN.NoIBANCountry)) {
-    return createFieldErrors('iban', 'unknown_country', `has countryCode=${countryCode}, which issues no IBANs`);
+    return createFieldErrors(
+      'iban',
+      'unknown_country',
+      `has countryCode=${countryCode}, which issues no IBANs`,
+    );
   }
   if (errorCodes.includes(ValidationErrorsIBAN.WrongBBANLength)) {
     return createFieldErrors('iban', 'invalid_length', `has length=${iban.length}, wrong for ${countryCode}`);
@@ -71,7 +75,8 @@ function checkAccount({ sortCode, accountNumber, iban }: BeneficiaryDetails): Fi
 }
 
 function checkBic({ iban, bic }: BeneficiaryDetails): FieldError[] {
-  if (bic !== null) return isValidBIC(bic) ? [] : createFieldErrors('bic', 'invalid', 'is not an ISO 9362 code');
+  if (bic !== null)
+    return isValidBIC(bic) ? [] : createFieldErrors('bic', 'invalid', 'is not an ISO 9362 code');
   const isRequired = iban !== null && validateIBAN(iban).valid && !isSEPACountry(iban.slice(0, 2));
   return isRequired ? createFieldErrors('bic', 'required', 'is required for an IBAN outside SEPA') : [];
 }

@@ -31,7 +31,11 @@ const SELECT_CLIENT_BALANCES = `
   JOIN portfolios AS portfolio ON portfolio.id = account.portfolio_id
   WHERE portfolio.user_id = $1 AND least(portfolio.closed_date, account.closed_date, 'infinity') > $2`;
 
-export function listCashBalances(database: Database, userId: string, today: CalendarDate): Promise<CashBalance[]> {
+export function listCashBalances(
+  database: Database,
+  userId: string,
+  today: CalendarDate,
+): Promise<CashBalance[]> {
   return queryRows<CashBalance>(
     database,
     `${SELECT_CLIENT_BALANCES}
@@ -40,11 +44,25 @@ export function listCashBalances(database: Database, userId: string, today: Cale
   );
 }
 
-function findCashBalance(database: Database, userId: string, cashAccountId: string, today: CalendarDate): Promise<CashBalance | undefined> {
-  return queryOptionalRow<CashBalance>(database, `${SELECT_CLIENT_BALANCES} AND account.id = $3`, [userId, today, cashAccountId]);
+function findCashBalance(
+  database: Database,
+  userId: string,
+  cashAccountId: string,
+  today: CalendarDate,
+): Promise<CashBalance | undefined> {
+  return queryOptionalRow<CashBalance>(database, `${SELECT_CLIENT_BALANCES} AND account.id = $3`, [
+    userId,
+    today,
+    cashAccountId,
+  ]);
 }
 
-export async function getCashBalance(database: Database, userId: string, cashAccountId: string, today: CalendarDate): Promise<CashBalance> {
+export async function getCashBalance(
+  database: Database,
+  userId: string,
+  cashAccountId: string,
+  today: CalendarDate,
+): Promise<CashBalance> {
   const account = await findCashBalance(database, userId, cashAccountId, today);
   if (!account) throw new ApiError('not_found', `cashAccountId=${cashAccountId} was not found`);
   return account;
@@ -55,7 +73,14 @@ export async function getCashBalance(database: Database, userId: string, cashAcc
  * The balance needs a statement of its own: one that waited for the lock keeps the snapshot from before the
  * wait, and would miss the payment that the lock's previous holder submitted.
  */
-export async function lockCashBalance(transaction: Transaction, userId: string, cashAccountId: string, today: CalendarDate): Promise<CashBalance | undefined> {
-  await executeStatement(transaction, 'SELECT FROM cash_accounts WHERE id = $1 FOR NO KEY UPDATE', [cashAccountId]);
+export async function lockCashBalance(
+  transaction: Transaction,
+  userId: string,
+  cashAccountId: string,
+  today: CalendarDate,
+): Promise<CashBalance | undefined> {
+  await executeStatement(transaction, 'SELECT FROM cash_accounts WHERE id = $1 FOR NO KEY UPDATE', [
+    cashAccountId,
+  ]);
   return findCashBalance(transaction, userId, cashAccountId, today);
 }

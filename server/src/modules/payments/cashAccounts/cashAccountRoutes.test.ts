@@ -2,7 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { createSignedInClient } from '../../../../test/factories/accessFactories.js';
 import { createPayer, createPayment } from '../../../../test/factories/paymentFactories.js';
-import { createCashAccount, createFxRates, createPortfolio } from '../../../../test/factories/portfolioFactories.js';
+import {
+  createCashAccount,
+  createFxRates,
+  createPortfolio,
+} from '../../../../test/factories/portfolioFactories.js';
 import { getAvailableCash } from '../../../../test/paymentRequests.js';
 import { requestAs } from '../../../../test/testApp.js';
 import { clock } from '../../../../test/testClock.js';
@@ -25,7 +29,10 @@ describe('GET /cash-accounts', () => {
     expect(response.body.items.map(({ currency }) => currency)).toEqual(['GBP', 'EUR']);
   });
 
-  it.each([['2027-01-08', 0], ['2027-01-09', 1]])('with a closing date of %s lists %i accounts', async (closedDate, expectedCount) => {
+  it.each([
+    ['2027-01-08', 0],
+    ['2027-01-09', 1],
+  ])('with a closing date of %s lists %i accounts', async (closedDate, expectedCount) => {
     const { client } = await createPayer({ closedDate });
 
     const response = await requestAs(client).get('/cash-accounts');
@@ -48,7 +55,10 @@ describe('GET /cash-accounts', () => {
 
     const response = await requestAs(await createSignedInClient()).get('/cash-accounts');
 
-    expect(response.body).toMatchObject({ earliestExecutionDate: '2027-07-01', latestExecutionDate: '2027-09-29' });
+    expect(response.body).toMatchObject({
+      earliestExecutionDate: '2027-07-01',
+      latestExecutionDate: '2027-09-29',
+    });
   });
 });
 
@@ -59,10 +69,23 @@ describe('GET /cash-accounts/{id}/available', () => {
 
     const response = await requestAs(payer.client).get(`/cash-accounts/${payer.account.id}/available`);
 
-    expect(response.body).toEqual({ availableCash: '3500.00', currency: 'GBP', ledgerBalance: '5000.20', reservedAmount: '500.10', openPaymentsAmount: '1000.10' });
+    expect(response.body).toEqual({
+      availableCash: '3500.00',
+      currency: 'GBP',
+      ledgerBalance: '5000.20',
+      reservedAmount: '500.10',
+      openPaymentsAmount: '1000.10',
+    });
   });
 
-  it.each([['draft', '5000.00'], ['submitted', '4000.00'], ['pending_approval', '4000.00'], ['executed', '4000.00'], ['rejected', '5000.00'], ['cancelled', '5000.00']])('with a %s payment of £1,000 leaves %s of £5,000', async (status, expectedCash) => {
+  it.each([
+    ['draft', '5000.00'],
+    ['submitted', '4000.00'],
+    ['pending_approval', '4000.00'],
+    ['executed', '4000.00'],
+    ['rejected', '5000.00'],
+    ['cancelled', '5000.00'],
+  ])('with a %s payment of £1,000 leaves %s of £5,000', async (status, expectedCash) => {
     const payer = await createPayer();
 
     await createPayment(payer, { status });
@@ -92,7 +115,9 @@ describe('GET /cash-accounts/{id}/available', () => {
   it('returns 404 for the account of another client', async () => {
     const { account } = await createPayer();
 
-    const response = await requestAs(await createSignedInClient()).get(`/cash-accounts/${account.id}/available`);
+    const response = await requestAs(await createSignedInClient()).get(
+      `/cash-accounts/${account.id}/available`,
+    );
 
     expect(response.status).toBe(404);
   });

@@ -14,5 +14,7 @@ export function createCashAccountRouter(context: ServerContext): Router {
     response.json(await getAvailableCash(context, getSession(response).userId, params.id));
   };
 
-  return Router().get('/cash-accounts', handleListCashAccounts).get('/cash-accounts/:id/available', handleGetAvailableCash);
+  return Router()
+    .get('/cash-accounts', handleListCashAccounts)
+    .get('/cash-accounts/:id/available', handleGetAvailableCash);
 }

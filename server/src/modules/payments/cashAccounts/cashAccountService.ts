@@ -13,9 +13,15 @@ function listAccountCurrencies(accountCurrency: string, convertibleCurrencies: s
   return [...new Set([accountCurrency, ...convertibleCurrencies])];
 }
 
-export async function listCashAccounts({ pool, clock }: ServerContext, userId: string): Promise<Schemas['CashAccountList']> {
+export async function listCashAccounts(
+  { pool, clock }: ServerContext,
+  userId: string,
+): Promise<Schemas['CashAccountList']> {
   const today = getBankDate(clock.now());
-  const [accounts, convertibleCurrencies] = await Promise.all([listCashBalances(pool, userId, today), listPaymentCurrencies(pool, today)]);
+  const [accounts, convertibleCurrencies] = await Promise.all([
+    listCashBalances(pool, userId, today),
+    listPaymentCurrencies(pool, today),
+  ]);
   return {
     items: accounts.map((account) => ({
       id: account.id,
@@ -30,7 +36,11 @@ export async function listCashAccounts({ pool, clock }: ServerContext, userId: s
   };
 }
 
-export async function getAvailableCash({ pool, clock }: ServerContext, userId: string, cashAccountId: string): Promise<Schemas['AvailableCash']> {
+export async function getAvailableCash(
+  { pool, clock }: ServerContext,
+  userId: string,
+  cashAccountId: string,
+): Promise<Schemas['AvailableCash']> {
   const account = await getCashBalance(pool, userId, cashAccountId, getBankDate(clock.now()));
   const { currency } = account;
   return {

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { createSession, createStaffMember } from '../../../../test/factories/accessFactories.js';
-import { createImportedClient, importFiles, TUESDAY, WEDNESDAY } from '../../../../test/factories/importFactories.js';
+import {
+  createImportedClient,
+  importFiles,
+  TUESDAY,
+  WEDNESDAY,
+} from '../../../../test/factories/importFactories.js';
 import { getAvailableCash, postExecution, submitPayment } from '../../../../test/paymentRequests.js';
 import { context, requestAs } from '../../../../test/testApp.js';
 import { clock } from '../../../../test/testClock.js';
@@ -58,7 +63,10 @@ describe('£5,000 less a payment of £1,000', () => {
   it('leaves £4,000 when booked at 16:00, extracted at 17:00 and executed next morning', async () => {
     const { payer, payment } = await createSubmittedPayment();
     clock.setTime(`${TUESDAY}T18:00:00Z`);
-    await importFiles({ cash_accounts: [{ ledger_balance: '4000' }] }, { businessDate: TUESDAY, extractedAt: `${TUESDAY}T17:00:00Z` });
+    await importFiles(
+      { cash_accounts: [{ ledger_balance: '4000' }] },
+      { businessDate: TUESDAY, extractedAt: `${TUESDAY}T17:00:00Z` },
+    );
 
     await executeAt(`${WEDNESDAY}T09:00:00Z`, payment, { bookedAt: `${TUESDAY}T16:00:00Z` });
 

@@ -5,7 +5,9 @@ import { create as parseFont, type Font } from 'fontkit';
 
 /** Parsing takes most of a document's rendering time, so all documents share the result. */
 function loadFont(fileName: string): Font {
-  const font = parseFont(readFileSync(new URL(`../../../../assets/fonts/${fileName}`, import.meta.url))) as Font;
+  const font = parseFont(
+    readFileSync(new URL(`../../../../assets/fonts/${fileName}`, import.meta.url)),
+  ) as Font;
   // fontkit caches a glyph with the code points of its first use. A "Z" first met as a component of "Ż" would
   // have none, and could not be searched or copied in later documents.
   for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);

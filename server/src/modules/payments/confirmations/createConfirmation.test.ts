@@ -8,7 +8,8 @@ import { getStoredPayment } from '../paymentRepository.js';
 import { transliterateUnsupportedText } from './confirmationFonts.js';
 import { composeConfirmation } from './createConfirmation.js';
 
-const getConfirmation = ({ client }, payment) => requestAs(client).get(`/payments/${payment.id}/confirmation`);
+const getConfirmation = ({ client }, payment) =>
+  requestAs(client).get(`/payments/${payment.id}/confirmation`);
 
 async function composeFor(overrides) {
   const payer = await createPayer();
@@ -44,7 +45,11 @@ describe('GET /payments/{id}/confirmation', () => {
 });
 
 describe('composeConfirmation', () => {
-  it.each([['148000000', 'GBP', 'GBP 148,000,000.00'], ['1000000', 'JPY', 'JPY 1,000,000'], ['1250.125', 'KWD', 'KWD 1,250.125']])('writes %s %s as %s', async (amount, currency, expectedHeadline) => {
+  it.each([
+    ['148000000', 'GBP', 'GBP 148,000,000.00'],
+    ['1000000', 'JPY', 'JPY 1,000,000'],
+    ['1250.125', 'KWD', 'KWD 1,250.125'],
+  ])('writes %s %s as %s', async (amount, currency, expectedHeadline) => {
     const { headline } = await composeFor({ amount, currency });
 
     expect(headline).toBe(expectedHeadline);

@@ -45,9 +45,14 @@ export function composeConfirmation(payment: StoredPayment, bookedAt: Date, now:
   };
 }
 
-export async function createConfirmation({ pool, clock }: ServerContext, userId: string, paymentId: string): Promise<ConfirmationFile> {
+export async function createConfirmation(
+  { pool, clock }: ServerContext,
+  userId: string,
+  paymentId: string,
+): Promise<ConfirmationFile> {
   const payment = await getStoredPayment(pool, userId, paymentId);
-  if (!payment.bookedAt) throw new ApiError('conflict', `payment with status=${payment.status} is not executed`);
+  if (!payment.bookedAt)
+    throw new ApiError('conflict', `payment with status=${payment.status} is not executed`);
   return {
     fileName: `payment-confirmation-${getBankDate(payment.bookedAt)}.pdf`,
     content: await renderConfirmation(composeConfirmation(payment, payment.bookedAt, clock.now())),

@@ -5,7 +5,14 @@ import PDFDocument from 'pdfkit';
 import { HEADLINE_FONT, TEXT_FONT, transliterateUnsupportedText } from './confirmationFonts.js';
 
 const TITLE = 'Payment confirmation';
-const COLORS = { navy: '#0B1B45', gold: '#D9B873', white: '#FFFFFF', text: '#111827', muted: '#5B6474', border: '#E5E7EB' };
+const COLORS = {
+  navy: '#0B1B45',
+  gold: '#D9B873',
+  white: '#FFFFFF',
+  text: '#111827',
+  muted: '#5B6474',
+  border: '#E5E7EB',
+};
 
 // Lengths are in points.
 const MARGIN = 56;
@@ -22,18 +29,30 @@ export interface ConfirmationText {
 
 function drawHeader(document: PDFKit.PDFDocument): void {
   document.rect(0, 0, document.page.width, HEADER_HEIGHT).fill(COLORS.navy);
-  document.save().translate(MARGIN - 10, 34).lineCap('round').lineJoin('round');
+  document
+    .save()
+    .translate(MARGIN - 10, 34)
+    .lineCap('round')
+    .lineJoin('round');
   document.path('M10 56V30a22 22 0 0 1 44 0v26z').lineWidth(2).stroke(COLORS.gold);
   document.path('M19 28l6.5 18L32 31l6.5 15L45 28').lineWidth(3).stroke(COLORS.white);
   document.restore();
   const wordmarkX = MARGIN + 62;
   document.font(HEADLINE_FONT).fontSize(26).fillColor(COLORS.white).text('Wrenfield', wordmarkX, 40);
-  document.font(TEXT_FONT).fontSize(8).fillColor(COLORS.gold).text('PRIVATE BANKING', wordmarkX, 78, { characterSpacing: 2.4 });
+  document
+    .font(TEXT_FONT)
+    .fontSize(8)
+    .fillColor(COLORS.gold)
+    .text('PRIVATE BANKING', wordmarkX, 78, { characterSpacing: 2.4 });
 }
 
 function drawDivider(document: PDFKit.PDFDocument): void {
   const y = document.y + ROW_PADDING;
-  document.moveTo(MARGIN, y).lineTo(document.page.width - MARGIN, y).lineWidth(0.75).stroke(COLORS.border);
+  document
+    .moveTo(MARGIN, y)
+    .lineTo(document.page.width - MARGIN, y)
+    .lineWidth(0.75)
+    .stroke(COLORS.border);
   document.y = y + ROW_PADDING;
 }
 
@@ -44,10 +63,24 @@ function drawRow(document: PDFKit.PDFDocument, label: string, value: string): vo
   drawDivider(document);
 }
 
-export function renderConfirmation({ headline, subtitle, rows, footnote }: ConfirmationText): Promise<Buffer> {
-  const document = new PDFDocument({ size: 'A4', margin: MARGIN, lang: 'en-GB', info: { Title: TITLE, Author: 'Wrenfield' } });
+export function renderConfirmation({
+  headline,
+  subtitle,
+  rows,
+  footnote,
+}: ConfirmationText): Promise<Buffer> {
+  const document = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    lang: 'en-GB',
+    info: { Title: TITLE, Author: 'Wrenfield' },
+  });
   drawHeader(document);
-  document.font(TEXT_FONT).fontSize(12).fillColor(COLORS.muted).text(TITLE, MARGIN, HEADER_HEIGHT + MARGIN);
+  document
+    .font(TEXT_FONT)
+    .fontSize(12)
+    .fillColor(COLORS.muted)
+    .text(TITLE, MARGIN, HEADER_HEIGHT + MARGIN);
   document.font(HEADLINE_FONT).fontSize(34).fillColor(COLORS.text).text(headline);
   document.font(TEXT_FONT).fontSize(14).text(transliterateUnsupportedText(subtitle)).moveDown();
   drawDivider(document);

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClient, createSignedInClient } from '../../../../test/factories/accessFactories.js';
-import { createBeneficiary, createPayer, createPayment, UK_BENEFICIARY } from '../../../../test/factories/paymentFactories.js';
+import {
+  createBeneficiary,
+  createPayer,
+  createPayment,
+  UK_BENEFICIARY,
+} from '../../../../test/factories/paymentFactories.js';
 import { createDraft, getErrorCodesByField, postPayment } from '../../../../test/paymentRequests.js';
 import { clock } from '../../../../test/testClock.js';
 import { countRows } from '../../../../test/testDatabase.js';
@@ -10,7 +15,10 @@ describe('POST /payments', () => {
   it('returns a draft with normalised terms', async () => {
     const response = await postPayment(await createPayer(), { amount: '12.5', reference: ' ST CEDD’S ' });
 
-    expect(response).toMatchObject({ status: 201, body: { status: 'draft', amount: '12.50', reference: "ST CEDD'S" } });
+    expect(response).toMatchObject({
+      status: 201,
+      body: { status: 'draft', amount: '12.50', reference: "ST CEDD'S" },
+    });
   });
 
   it('copies the details of a saved beneficiary', async () => {
@@ -28,7 +36,10 @@ describe('POST /payments', () => {
 
     const response = await postPayment(payer, { amount: '3500.01' });
 
-    expect(response).toMatchObject({ status: 422, body: { code: 'insufficient_funds', availableCash: '3500.00' } });
+    expect(response).toMatchObject({
+      status: 422,
+      body: { code: 'insufficient_funds', availableCash: '3500.00' },
+    });
   });
 
   it('names every invalid field at once', async () => {
@@ -53,7 +64,10 @@ describe('POST /payments', () => {
   it('reports insufficient funds together with other errors', async () => {
     const response = await postPayment(await createPayer(), { amount: '9000', reference: '#' });
 
-    expect(getErrorCodesByField(response)).toEqual({ amount: 'insufficient_funds', reference: 'invalid_characters' });
+    expect(getErrorCodesByField(response)).toEqual({
+      amount: 'insufficient_funds',
+      reference: 'invalid_characters',
+    });
   });
 
   it('stores nothing when a field is invalid', async () => {
@@ -93,7 +107,12 @@ describe('POST /payments', () => {
     expect(response.status).toBe(404);
   });
 
-  it.each([['2027-06-30', 422], ['2027-07-01', 201], ['2027-09-29', 201], ['2027-09-30', 422]])('at 00:30 on 1 July in London answers the date %s with %i', async (executionDate, expectedStatus) => {
+  it.each([
+    ['2027-06-30', 422],
+    ['2027-07-01', 201],
+    ['2027-09-29', 201],
+    ['2027-09-30', 422],
+  ])('at 00:30 on 1 July in London answers the date %s with %i', async (executionDate, expectedStatus) => {
     clock.setTime('2027-06-30T23:30:00Z');
 
     const response = await postPayment(await createPayer(), { executionDate });
@@ -101,7 +120,10 @@ describe('POST /payments', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it.each([['2027-01-08', null], ['2027-01-11', '2027-01-10']])('for the date %s gives cancellableUntil=%s', async (executionDate, expectedDate) => {
+  it.each([
+    ['2027-01-08', null],
+    ['2027-01-11', '2027-01-10'],
+  ])('for the date %s gives cancellableUntil=%s', async (executionDate, expectedDate) => {
     const draft = await createDraft(await createPayer(), { executionDate });
 
     expect(draft.cancellableUntil).toBe(expectedDate);

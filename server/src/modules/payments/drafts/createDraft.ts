@@ -6,7 +6,11 @@ import type { Schemas } from '../../../http/apiTypes.js';
 import { roundMoney } from '../../../money/rounding.js';
 import { findCrossRate } from '../../rates/crossRates.js';
 import { lockBeneficiary } from '../beneficiaries/beneficiaryRepository.js';
-import { checkBeneficiary, normalizeBeneficiary, type BeneficiaryDetails } from '../beneficiaries/beneficiaryRules.js';
+import {
+  checkBeneficiary,
+  normalizeBeneficiary,
+  type BeneficiaryDetails,
+} from '../beneficiaries/beneficiaryRules.js';
 import { getCashBalance } from '../cashAccounts/cashAccountRepository.js';
 import { createFieldErrors } from '../fieldErrors.js';
 import { normalizeReference } from '../paymentRules.js';
@@ -17,8 +21,14 @@ import { validatePayment } from './validatePayment.js';
 
 type PaymentInput = Schemas['PaymentInput'];
 
-async function resolveBeneficiary(transaction: Transaction, userId: string, { beneficiaryId, beneficiary = { name: '' } }: PaymentInput): Promise<BeneficiaryDetails> {
-  return beneficiaryId ? lockBeneficiary(transaction, userId, beneficiaryId) : normalizeBeneficiary(beneficiary);
+async function resolveBeneficiary(
+  transaction: Transaction,
+  userId: string,
+  { beneficiaryId, beneficiary = { name: '' } }: PaymentInput,
+): Promise<BeneficiaryDetails> {
+  return beneficiaryId
+    ? lockBeneficiary(transaction, userId, beneficiaryId)
+    : normalizeBeneficiary(beneficiary);
 }
 
 function checkBeneficiaryFields(input: PaymentInput, details: BeneficiaryDetails): FieldError[] {
@@ -31,7 +41,11 @@ function checkBeneficiaryFields(input: PaymentInput, details: BeneficiaryDetails
   return checkBeneficiary(details).map((error) => ({ ...error, field: `beneficiary.${error.field}` }));
 }
 
-export async function createDraft(context: ServerContext, userId: string, input: PaymentInput): Promise<Payment> {
+export async function createDraft(
+  context: ServerContext,
+  userId: string,
+  input: PaymentInput,
+): Promise<Payment> {
   const createdAt = context.clock.now();
   const today = getBankDate(createdAt);
   const { amount, currency, executionDate } = input;
@@ -41,7 +55,11 @@ export async function createDraft(context: ServerContext, userId: string, input:
     const account = await getCashBalance(transaction, userId, input.cashAccountId, today);
     const beneficiary = await resolveBeneficiary(transaction, userId, input);
     const rate = await findCrossRate(transaction, currency, account.currency, today);
-    const debit = validatePayment(terms, { account, rate, today }, checkBeneficiaryFields(input, beneficiary));
+    const debit = validatePayment(
+      terms,
+      { account, rate, today },
+      checkBeneficiaryFields(input, beneficiary),
+    );
     return insertDraft(transaction, {
       ...terms,
       ...debit,

@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { createPayer } from '../../../../test/factories/paymentFactories.js';
 import { createFxRates } from '../../../../test/factories/portfolioFactories.js';
-import { createDraft, getAvailableCash, getErrorCodesByField, postPayment, postSubmission, submitPayment } from '../../../../test/paymentRequests.js';
+import {
+  createDraft,
+  getAvailableCash,
+  getErrorCodesByField,
+  postPayment,
+  postSubmission,
+  submitPayment,
+} from '../../../../test/paymentRequests.js';
 
 describe('a payment in another currency than its account', () => {
   it('shows an indicative debit and its rate', async () => {
@@ -10,7 +17,12 @@ describe('a payment in another currency than its account', () => {
 
     const draft = await createDraft(await createPayer(), { currency: 'EUR' });
 
-    expect(draft).toMatchObject({ debitAmount: '850.00', debitCurrency: 'GBP', isDebitIndicative: true, exchangeRate: '0.85' });
+    expect(draft).toMatchObject({
+      debitAmount: '850.00',
+      debitCurrency: 'GBP',
+      isDebitIndicative: true,
+      exchangeRate: '0.85',
+    });
   });
 
   it('holds the converted amount', async () => {
@@ -35,7 +47,10 @@ describe('a payment in another currency than its account', () => {
   it('compares the debit, not the amount, with available cash', async () => {
     await createFxRates();
 
-    const response = await postPayment(await createPayer({ currency: 'EUR' }), { amount: '4250.01', currency: 'GBP' });
+    const response = await postPayment(await createPayer({ currency: 'EUR' }), {
+      amount: '4250.01',
+      currency: 'GBP',
+    });
 
     expect(response.body.code).toBe('insufficient_funds');
   });

@@ -5,7 +5,12 @@ import { IS_POSSIBLE_DUPLICATE, OTHER_PAYMENTS_TO_DESTINATION, type StoredPaymen
 import type { Debit } from '../transitionPayment.js';
 import type { PaymentTerms } from './validatePayment.js';
 
-type NewDraft = PaymentTerms & Debit & Pick<StoredPayment, 'userId' | 'cashAccountId' | 'beneficiaryId' | 'shouldSaveBeneficiary' | 'beneficiary' | 'createdAt'>;
+type NewDraft = PaymentTerms &
+  Debit &
+  Pick<
+    StoredPayment,
+    'userId' | 'cashAccountId' | 'beneficiaryId' | 'shouldSaveBeneficiary' | 'beneficiary' | 'createdAt'
+  >;
 
 /** Returns the draft's ID. */
 export async function insertDraft(transaction: Transaction, draft: NewDraft): Promise<string> {
@@ -19,12 +24,32 @@ export async function insertDraft(transaction: Transaction, draft: NewDraft): Pr
      )
      VALUES ('draft', $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
      RETURNING id`,
-    [draft.userId, draft.cashAccountId, draft.beneficiaryId, draft.shouldSaveBeneficiary, name, sortCode, accountNumber, iban, bic, draft.amount, draft.currency, draft.debitAmount, draft.isDebitIndicative, draft.reference, draft.executionDate, draft.createdAt],
+    [
+      draft.userId,
+      draft.cashAccountId,
+      draft.beneficiaryId,
+      draft.shouldSaveBeneficiary,
+      name,
+      sortCode,
+      accountNumber,
+      iban,
+      bic,
+      draft.amount,
+      draft.currency,
+      draft.debitAmount,
+      draft.isDebitIndicative,
+      draft.reference,
+      draft.executionDate,
+      draft.createdAt,
+    ],
   );
   return id;
 }
 
-export async function listDraftWarnings(database: Database, paymentId: string): Promise<Schemas['PaymentWarning'][]> {
+export async function listDraftWarnings(
+  database: Database,
+  paymentId: string,
+): Promise<Schemas['PaymentWarning'][]> {
   const { warnings } = await queryRow<{ warnings: Schemas['PaymentWarning'][] }>(
     database,
     `SELECT array_remove(ARRAY[
@@ -38,10 +63,19 @@ export async function listDraftWarnings(database: Database, paymentId: string): 
   return warnings;
 }
 
-export async function linkBeneficiary(transaction: Transaction, paymentId: string, beneficiaryId: string): Promise<void> {
-  await executeStatement(transaction, 'UPDATE payments SET beneficiary_id = $2 WHERE id = $1', [paymentId, beneficiaryId]);
+export async function linkBeneficiary(
+  transaction: Transaction,
+  paymentId: string,
+  beneficiaryId: string,
+): Promise<void> {
+  await executeStatement(transaction, 'UPDATE payments SET beneficiary_id = $2 WHERE id = $1', [
+    paymentId,
+    beneficiaryId,
+  ]);
 }
 
 export async function deleteDraftsCreatedBefore(database: Database, cutoffTime: Date): Promise<void> {
-  await executeStatement(database, `DELETE FROM payments WHERE status = 'draft' AND created_at < $1`, [cutoffTime]);
+  await executeStatement(database, `DELETE FROM payments WHERE status = 'draft' AND created_at < $1`, [
+    cutoffTime,
+  ]);
 }

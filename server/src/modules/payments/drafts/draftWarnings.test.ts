@@ -26,7 +26,9 @@ describe('the warnings of a draft for £1,000', () => {
     const payer = await createPayer();
     await createPayment(payer, { sortCode: '601613' });
 
-    const draft = await createDraft(payer, { beneficiary: { name: 'Orchard', iban: 'GB29NWBK60161331926819' } });
+    const draft = await createDraft(payer, {
+      beneficiary: { name: 'Orchard', iban: 'GB29NWBK60161331926819' },
+    });
 
     expect(draft.warnings).toEqual(['possible_duplicate']);
   });

@@ -2,8 +2,20 @@ import { describe, expect, it } from 'vitest';
 
 import { WRONG_PIN } from '../../../../test/authRequests.js';
 import { createClient, createSession } from '../../../../test/factories/accessFactories.js';
-import { createBeneficiary, createPayer, createPayment, UK_BENEFICIARY } from '../../../../test/factories/paymentFactories.js';
-import { createDraft, getAvailableCash, getErrorCodesByField, getPayment, postSubmission, submitPayment } from '../../../../test/paymentRequests.js';
+import {
+  createBeneficiary,
+  createPayer,
+  createPayment,
+  UK_BENEFICIARY,
+} from '../../../../test/factories/paymentFactories.js';
+import {
+  createDraft,
+  getAvailableCash,
+  getErrorCodesByField,
+  getPayment,
+  postSubmission,
+  submitPayment,
+} from '../../../../test/paymentRequests.js';
 import { logLines } from '../../../../test/testApp.js';
 import { clock } from '../../../../test/testClock.js';
 import { countRows, pool } from '../../../../test/testDatabase.js';
@@ -19,7 +31,10 @@ describe('POST /payments/{id}/submit', () => {
 
     const response = await postSubmission(payer, draft);
 
-    expect(response.body).toMatchObject({ status: 'submitted', history: [{ status: 'submitted', occurredAt: '2027-01-08T10:00:00.000Z' }] });
+    expect(response.body).toMatchObject({
+      status: 'submitted',
+      history: [{ status: 'submitted', occurredAt: '2027-01-08T10:00:00.000Z' }],
+    });
   });
 
   it('allows a payment of exactly the available cash', async () => {
@@ -101,14 +116,17 @@ describe('POST /payments/{id}/submit', () => {
     expect(getErrorCodesByField(response)).toEqual({ executionDate: 'in_past' });
   });
 
-  it.each(['cash_accounts', 'portfolios'])('refuses a draft once its row in %s has closed', async (tableName) => {
-    const { payer, draft } = await createPayerWithDraft();
-    await pool.query(`UPDATE ${tableName} SET closed_date = '2027-01-08'`);
+  it.each(['cash_accounts', 'portfolios'])(
+    'refuses a draft once its row in %s has closed',
+    async (tableName) => {
+      const { payer, draft } = await createPayerWithDraft();
+      await pool.query(`UPDATE ${tableName} SET closed_date = '2027-01-08'`);
 
-    const response = await postSubmission(payer, draft);
+      const response = await postSubmission(payer, draft);
 
-    expect(getErrorCodesByField(response)).toEqual({ cashAccountId: 'account_unavailable' });
-  });
+      expect(getErrorCodesByField(response)).toEqual({ cashAccountId: 'account_unavailable' });
+    },
+  );
 
   it('refuses a draft whose account has changed owner', async () => {
     const { payer, draft } = await createPayerWithDraft();
@@ -130,7 +148,10 @@ describe('POST /payments/{id}/submit', () => {
     expect(response.body.beneficiary).toEqual(draft.beneficiary);
   });
 
-  it.each([[true, 1], [false, 0]])('with shouldSaveBeneficiary=%s saves %i beneficiaries', async (shouldSaveBeneficiary, expectedCount) => {
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('with shouldSaveBeneficiary=%s saves %i beneficiaries', async (shouldSaveBeneficiary, expectedCount) => {
     await submitPayment(await createPayer(), { shouldSaveBeneficiary });
 
     expect(await countRows('beneficiaries')).toBe(expectedCount);

@@ -24,15 +24,27 @@ interface PaymentConditions {
 function checkCurrency(currency: string, { account, rate }: PaymentConditions): FieldError[] {
   if (rate && !rate.isStale) return [];
   return /^[A-Z]{3}$/.test(currency)
-    ? createFieldErrors('currency', 'rate_unavailable', `${currency} has no fresh rate to ${account.currency}`)
+    ? createFieldErrors(
+        'currency',
+        'rate_unavailable',
+        `${currency} has no fresh rate to ${account.currency}`,
+      )
     : createFieldErrors('currency', 'invalid', `"${currency}" is not an ISO 4217 code`);
 }
 
 /** Returns the debit of a valid payment. Otherwise throws every field error at once, `knownErrors` included. */
-export function validatePayment({ amount, currency, reference, executionDate }: PaymentTerms, conditions: PaymentConditions, knownErrors: FieldError[] = []): Debit {
+export function validatePayment(
+  { amount, currency, reference, executionDate }: PaymentTerms,
+  conditions: PaymentConditions,
+  knownErrors: FieldError[] = [],
+): Debit {
   const { account, rate, today } = conditions;
   const moneyErrors = [...checkAmount('amount', amount, currency), ...checkCurrency(currency, conditions)];
-  const otherErrors = [...knownErrors, ...checkReference(reference), ...checkExecutionDate(executionDate, today)];
+  const otherErrors = [
+    ...knownErrors,
+    ...checkReference(reference),
+    ...checkExecutionDate(executionDate, today),
+  ];
   if (!rate || moneyErrors.length > 0) throw createValidationError([...moneyErrors, ...otherErrors]);
 
   // Rounded up, so that the cash held never falls short of the converted amount.

@@ -42,7 +42,11 @@ export async function insertNotice(transaction: Transaction, notice: PaymentNoti
 }
 
 /** Returns false if `version` was never published. */
-export async function updateSeenVersion(database: Database, userId: string, version: number): Promise<boolean> {
+export async function updateSeenVersion(
+  database: Database,
+  userId: string,
+  version: number,
+): Promise<boolean> {
   const rowCount = await executeStatement(
     database,
     `UPDATE users

@@ -1,15 +1,23 @@
 import { describe, expect, it } from 'vitest';
 
-import { createClient, createSignedInClient, createStaffMember } from '../../../../test/factories/accessFactories.js';
+import {
+  createClient,
+  createSignedInClient,
+  createStaffMember,
+} from '../../../../test/factories/accessFactories.js';
 import { createPaymentNotice } from '../../../../test/factories/paymentFactories.js';
 import { listAuditEvents } from '../../../../test/paymentRequests.js';
 import { requestAs } from '../../../../test/testApp.js';
 import { pool } from '../../../../test/testDatabase.js';
 import { findUnseenPaymentNotice } from './noticeRepository.js';
 
-const NEW_NOTICE = { title: 'Pay in more currencies', highlights: [{ icon: 'international', title: 'Yen', description: 'Pay suppliers in Japan' }] };
+const NEW_NOTICE = {
+  title: 'Pay in more currencies',
+  highlights: [{ icon: 'international', title: 'Yen', description: 'Pay suppliers in Japan' }],
+};
 
-const postDismissal = (client, version) => requestAs(client).post('/me/payment-notice-seen').send({ version });
+const postDismissal = (client, version) =>
+  requestAs(client).post('/me/payment-notice-seen').send({ version });
 const postNotice = (staffMember) => requestAs(staffMember).post('/admin/payment-notices').send(NEW_NOTICE);
 
 describe('POST /me/payment-notice-seen', () => {

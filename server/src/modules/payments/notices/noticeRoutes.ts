@@ -15,5 +15,7 @@ export function createNoticeRouter(context: ServerContext): Router {
     response.status(201).json(await publishPaymentNotice(context, getStaffMember(response).name, body));
   };
 
-  return Router().post('/me/payment-notice-seen', handleMarkNoticeSeen).post('/admin/payment-notices', handlePublishNotice);
+  return Router()
+    .post('/me/payment-notice-seen', handleMarkNoticeSeen)
+    .post('/admin/payment-notices', handlePublishNotice);
 }

@@ -8,7 +8,11 @@ import { recordAuditEvent } from '../../audit/recordAuditEvent.js';
 import { createFieldErrors } from '../fieldErrors.js';
 import { insertNotice, lockLatestNotice, updateSeenVersion } from './noticeRepository.js';
 
-export function publishPaymentNotice({ pool, clock }: ServerContext, staffName: string, { title, highlights }: Schemas['PaymentNoticeInput']): Promise<Schemas['PaymentNotice']> {
+export function publishPaymentNotice(
+  { pool, clock }: ServerContext,
+  staffName: string,
+  { title, highlights }: Schemas['PaymentNoticeInput'],
+): Promise<Schemas['PaymentNotice']> {
   return runInTransaction(pool, async (transaction) => {
     const latestNotice = await lockLatestNotice(transaction);
     if (latestNotice?.title === title && isDeepStrictEqual(latestNotice.highlights, highlights)) {
@@ -27,7 +31,11 @@ export function publishPaymentNotice({ pool, clock }: ServerContext, staffName: 
   });
 }
 
-export async function markPaymentNoticeSeen({ pool }: ServerContext, userId: string, version: number): Promise<void> {
+export async function markPaymentNoticeSeen(
+  { pool }: ServerContext,
+  userId: string,
+  version: number,
+): Promise<void> {
   const isPublished = await updateSeenVersion(pool, userId, version);
   if (!isPublished) {
     throw createValidationError(createFieldErrors('version', 'invalid', `${version} was never published`));
