@@ -77,3 +77,34 @@ it('returns to Profile on Cancel', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
 });
+
+describe('a change that is not confirmed', () => {
+  it('is complete if the new PIN works', async () => {
+    await openPinChange();
+    fakeApi.stubTimeout('POST /auth/change-credential');
+    await changePin();
+
+    await enterPin(NEW_PIN);
+
+    expect(await screen.findByText('Your PIN has been changed')).toBeOnTheScreen();
+  });
+
+  it('starts again if the old PIN works', async () => {
+    await openPinChange();
+    fakeApi.stubTimeout('POST /auth/change-credential');
+    await changePin();
+
+    await enterPin(CURRENT_PIN);
+
+    expect(await screen.findByRole('heading', { name: 'Choose a new PIN' })).toBeOnTheScreen();
+  });
+
+  it('stops sending an old PIN that the server refuses, which would end in a lockout', async () => {
+    await openPinChange();
+    fakeApi.stubError('POST /auth/change-credential', 422, { code: 'incorrect_pin', attemptsRemaining: 4 });
+
+    await changePin();
+
+    expect(await screen.findByRole('heading', { name: 'Check your PIN' })).toBeOnTheScreen();
+  });
+});

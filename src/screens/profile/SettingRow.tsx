@@ -6,8 +6,9 @@ import type { IconName } from '../../components/common/Icon';
 import { IconDisc } from '../../components/common/IconDisc';
 import { ListRow } from '../../components/lists/ListRow';
 import { SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { joinLabels } from '../../utils/text';
+import { joinDetails, joinLabels } from '../../utils/text';
 
 const ICON_DISC_SIZE = 34;
 
@@ -29,8 +30,10 @@ export function SettingRow({
   isDisabled = false,
   onPress,
 }: SettingRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const lacksConnection = useIsOffline() && needsConnection;
-  const subtitle = lacksConnection ? 'Needs a connection' : undefined;
+  const offlineReason = lacksConnection && 'Needs a connection';
+  const subtitle = joinDetails(isLargeText && value, offlineReason);
 
   return (
     <ListRow
@@ -40,9 +43,9 @@ export function SettingRow({
         </View>
       }
       title={title}
-      subtitle={subtitle}
-      trailing={value !== undefined && <AppText color="textMuted">{value}</AppText>}
-      accessibilityLabel={joinLabels(title, value, subtitle)}
+      subtitle={subtitle || undefined}
+      trailing={value !== undefined && !isLargeText && <AppText color="textMuted">{value}</AppText>}
+      accessibilityLabel={joinLabels(title, value, offlineReason)}
       hasChevron
       isDisabled={isDisabled || lacksConnection}
       onPress={onPress}
