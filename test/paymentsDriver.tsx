@@ -78,3 +78,10 @@ export async function confirmWithPin() {
   await enterPin();
   await waitForRequests();
 }
+
+export async function openPaymentDetail(overrides = {}) {
+  fakeApi.stubResponse('GET /payments/{id}', createPayment(overrides));
+  const view = await openPayments();
+  await pressControl(/Orchard Gallery Ltd/);
+  return view;
+}

@@ -33,7 +33,7 @@ export const {
   useUpdateBeneficiaryMutation,
 } = api
   .enhanceEndpoints({
-    addTagTypes: ['Beneficiary', 'CashAccount', 'Payment'],
+    addTagTypes: ['Beneficiary', 'CashAccount', 'Payment', 'PaymentList'],
     endpoints: {
       listCashAccounts: { providesTags: ['CashAccount'] },
       getAvailableCash: { providesTags: ['CashAccount'] },
@@ -47,10 +47,13 @@ export const {
         // A refusal can mean that the form's accounts, dates or beneficiaries are out of date.
         invalidatesTags: (_payment, error) => (error ? ['CashAccount', 'Beneficiary'] : []),
       },
-      submitPayment: { onQueryStarted: cacheReturnedPayment },
+      submitPayment: {
+        onQueryStarted: cacheReturnedPayment,
+        invalidatesTags: (payment) => (payment ? ['Beneficiary', 'CashAccount', 'PaymentList'] : []),
+      },
       cancelPayment: {
         onQueryStarted: cacheReturnedPayment,
-        invalidatesTags: (_payment, error) => (error ? ['Payment'] : []),
+        invalidatesTags: (_payment, error) => (error ? ['Payment'] : ['CashAccount', 'PaymentList']),
       },
       markPaymentNoticeSeen: {
         onQueryStarted: (_dismissal, { dispatch }) => {
@@ -69,6 +72,7 @@ export const {
       listPaymentPages: build.infiniteQuery<PaymentPage, void, string | null>({
         query: ({ pageParam }) => ({ url: '/payments', params: { cursor: pageParam ?? undefined } }),
         infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+        providesTags: ['PaymentList'],
       }),
     }),
   });

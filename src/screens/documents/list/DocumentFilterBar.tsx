@@ -3,13 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { Chip } from '../../../components/common/Chip';
 import { ChipRow } from '../../../components/common/ChipRow';
 import { SelectChip } from '../../../components/forms/SelectChip';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { useUnreadDocumentCount } from '../../../hooks/useUnreadDocumentCount';
 import type { ClientDocument } from '../../../services/api/api.generated';
 import type { DocumentFilter } from '../../../types/documentsNavigation';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { CATEGORY_ORDER, DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listYearOptions } from './documentFilters';
-import { useScaledWidth } from './useScaledWidth';
 import { YearChip } from './YearChip';
 
 const MIN_WIDTH_FOR_FULL_LABEL = 375;

@@ -6,12 +6,14 @@ import { SkeletonGroup } from '../../../components/common/SkeletonGroup';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SPACING } from '../../../constants/layout';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 const CHIP_WIDTHS = [132, 100, 80];
 const GROUP_ROW_COUNTS = [3, 2, 3];
 
 export function DocumentListSkeleton(): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <SkeletonGroup accessibilityLabel="Loading documents" style={styles.screen}>
@@ -26,7 +28,7 @@ export function DocumentListSkeleton(): ReactElement {
           <RowGroup>
             {Array.from({ length: rowCount }, (_, rowIndex) => (
               <View key={rowIndex} style={styles.row}>
-                <Skeleton width={40} height={40} />
+                {!isNarrow && <Skeleton width={40} height={40} />}
                 <View style={styles.texts}>
                   <Skeleton width="62%" />
                   <Skeleton width="80%" height={10} />
@@ -43,7 +45,7 @@ export function DocumentListSkeleton(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   chips: { flexDirection: 'row', gap: SPACING.sm },
-  chip: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  chip: { flexShrink: 1, backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   label: {
     marginLeft: SPACING.xs,
     marginTop: SPACING.lg + SPACING.xs,

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '../../../components/common/Badge';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import type { ClientDocument } from '../../../services/api/api.generated';
 import { joinDetails, joinLabels } from '../../../utils/text';
 import { DOCUMENT_CATEGORIES } from '../documentCategories';
 import { listDocumentDetails } from '../documentDetails';
-import { useScaledWidth } from './useScaledWidth';
 
-const MIN_WIDTH_FOR_ICON = 360;
 const MIN_WIDTH_FOR_FILE_SIZE = 390;
 
 interface DocumentRowProps {
@@ -22,20 +24,20 @@ interface DocumentRowProps {
 
 export function DocumentRow({ document, onPress }: DocumentRowProps): ReactElement {
   const styles = useStyles();
-  const scaledWidth = useScaledWidth();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const hasFileSize = useScaledWidth() >= MIN_WIDTH_FOR_FILE_SIZE;
   const { icon, tone } = DOCUMENT_CATEGORIES[document.category];
-  const visibleDetails = listDocumentDetails(document, {
-    hasFileSize: scaledWidth >= MIN_WIDTH_FOR_FILE_SIZE,
-  });
   const isUnread = document.readAt === null;
 
   return (
     <ListRow
-      leading={scaledWidth >= MIN_WIDTH_FOR_ICON && <IconDisc icon={icon} tone={tone} />}
+      leading={!isNarrow && <IconDisc icon={icon} tone={tone} />}
       title={document.title}
       isTitleBold={isUnread}
-      subtitle={joinDetails(...visibleDetails)}
-      trailing={isUnread && <View style={styles.unreadMark} />}
+      subtitle={joinDetails(...listDocumentDetails(document, { hasFileSize }))}
+      badge={isUnread && isLargeText && <Badge label="Unread" tone="primary" />}
+      trailing={isUnread && !isLargeText && <View style={styles.unreadMark} />}
       hasChevron={!isUnread && onPress !== undefined}
       accessibilityLabel={joinLabels(document.title, isUnread && 'unread', ...listDocumentDetails(document))}
       onPress={onPress}

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenFooter } from '../../../components/common/ScreenFooter';
 import { StateView } from '../../../components/common/StateView';
+import { BAR_MAX_FONT_SCALE } from '../../../constants/typography';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useShareFile } from '../../../hooks/useShareFile';
 import type { ClientDocument } from '../../../services/api/api.generated';
@@ -81,7 +82,12 @@ export function DocumentViewer({ document, onBack }: DocumentViewerProps): React
       />
       {renderBody()}
       <ScreenFooter>
-        <AppText variant="footnote" color="textMuted" align="center">
+        <AppText
+          variant="footnote"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {joinDetails(...listDocumentDetails(document))}
         </AppText>
       </ScreenFooter>

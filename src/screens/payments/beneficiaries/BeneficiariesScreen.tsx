@@ -15,7 +15,6 @@ import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
 import { formatBankDetails } from '../common/paymentText';
 
 export function BeneficiariesScreen({ navigation }: PaymentsScreenProps<'Beneficiaries'>): ReactElement {
-  // Submitting a payment can save a beneficiary.
   const query = useListBeneficiariesQuery(undefined, { refetchOnMountOrArgChange: true });
   const openEmptyForm = (): void => navigation.navigate('BeneficiaryForm');
 

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Segments } from '../../../components/common/Segments';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SPACING } from '../../../constants/layout';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import type { Option } from '../../../types/option';
+import { INPUT_INSET } from '../common/inputInset';
 import { formatIban, formatSortCode } from '../common/paymentText';
-import { removeSeparators, type BeneficiaryValues } from './beneficiarySchema';
+import { normalizeBankCode, type BeneficiaryValues } from './beneficiarySchema';
 
 const ACCOUNT_TYPES: Option<BeneficiaryValues['accountType']>[] = [
   { value: 'uk', label: 'UK account' },
@@ -17,6 +19,10 @@ const ACCOUNT_TYPES: Option<BeneficiaryValues['accountType']>[] = [
 // Autofill would offer the client's own details, and autocorrect would change a name.
 const INPUT_PROPS = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
 const NEXT_KEY_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+const IBAN_GLYPH_WIDTH = 8.7;
+
+type BankCodeField = `beneficiary.${'sortCode' | 'accountNumber' | 'iban' | 'bic'}`;
 
 interface BeneficiaryFieldsProps {
   /** Called by the return key of the last field. */
@@ -28,12 +34,11 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
   const { control, getValues, setFocus, setValue } = useFormContext<{ beneficiary: BeneficiaryValues }>();
   const { field: accountType } = useController({ control, name: 'beneficiary.accountType' });
   const isUkAccount = accountType.value === 'uk';
+  const iban = useWatch({ control, name: 'beneficiary.iban' });
+  const isIbanClipped = iban.length * IBAN_GLYPH_WIDTH > useScaledWidth() - INPUT_INSET;
 
-  function reformatField(
-    name: 'beneficiary.sortCode' | 'beneficiary.iban',
-    formatCode: (code: string) => string,
-  ): void {
-    setValue(name, formatCode(removeSeparators(getValues(name)).toUpperCase()));
+  function reformatField(name: BankCodeField, formatCode = (code: string): string => code): void {
+    setValue(name, formatCode(normalizeBankCode(getValues(name))));
   }
 
   return (
@@ -45,7 +50,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
         control={control}
         name="beneficiary.name"
         label="Name"
-        placeholder="As it appears on their account"
+        placeholder="As on their account"
         autoCapitalize="words"
         onSubmitEditing={() => setFocus(isUkAccount ? 'beneficiary.sortCode' : 'beneficiary.iban')}
       />
@@ -70,6 +75,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             placeholder="8 digits"
             keyboardType="number-pad"
             returnKeyType="done"
+            onBlur={() => reformatField('beneficiary.accountNumber')}
             onSubmitEditing={onComplete}
           />
         </>
@@ -83,6 +89,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             name="beneficiary.iban"
             label="IBAN"
             placeholder="Starts with a country code"
+            hint={isIbanClipped ? iban : undefined}
             autoCapitalize="characters"
             onBlur={() => reformatField('beneficiary.iban', formatIban)}
             onSubmitEditing={() => setFocus('beneficiary.bic')}
@@ -96,6 +103,7 @@ export function BeneficiaryFields({ onComplete }: BeneficiaryFieldsProps): React
             hint="The SWIFT code. Optional in most of Europe."
             autoCapitalize="characters"
             returnKeyType="done"
+            onBlur={() => reformatField('beneficiary.bic')}
             onSubmitEditing={onComplete}
           />
         </>

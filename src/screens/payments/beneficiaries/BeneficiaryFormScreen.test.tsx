@@ -28,13 +28,19 @@ describe('BeneficiaryFormScreen', () => {
     ]);
   });
 
-  it('formats a pasted sort code when it loses the focus', async () => {
+  it.each([
+    ['Sort code', '40 12 76', '40-12-76', 'UK account'],
+    ['Account number', ' 3192 6819 ', '31926819', 'UK account'],
+    ['IBAN', 'IBAN: gb29nwbk60161331926819', 'GB29 NWBK 6016 1331 9268 19', 'International'],
+    ['BIC', 'psst fr pp', 'PSSTFRPP', 'International'],
+  ])('shows the pasted %s %j as %s', async (label, pastedText, expectedText, tabName) => {
     await openForm('Add beneficiary');
-    await enterText('Sort code', '40 12 76');
+    await pressControl(tabName, 'tab');
+    await enterText(label, pastedText);
 
-    await act(async () => fireEvent(screen.getByLabelText('Sort code'), 'blur'));
+    await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
 
-    expect(screen.getByLabelText('Sort code')).toHaveDisplayValue('40-12-76');
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedText);
   });
 
   it('returns to a list that shows the new beneficiary', async () => {

@@ -4,6 +4,8 @@ import type { BeneficiaryDetails, BeneficiaryInput } from '../../../services/api
 import { formatIban, formatSortCode } from '../common/paymentText';
 
 const MAX_NAME_LENGTH = 70;
+/** The word before a printed IBAN, which has at least 15 characters. A BIC may start with these letters. */
+const IBAN_PREFIX_PATTERN = /^IBAN(?=.{15})/;
 
 /** The client's words for each field error, whether the app or the server finds it. */
 export const BENEFICIARY_MESSAGES = {
@@ -27,8 +29,11 @@ export const BENEFICIARY_MESSAGES = {
   },
 };
 
-export function removeSeparators(text: string): string {
-  return text.replace(/[^\p{L}\p{N}]/gu, '');
+export function normalizeBankCode(text: string): string {
+  return text
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toUpperCase()
+    .replace(IBAN_PREFIX_PATTERN, '');
 }
 
 function createUkDigitsSchema(digitCount: number, message: string): StringSchema<string> {
@@ -37,7 +42,7 @@ function createUkDigitsSchema(digitCount: number, message: string): StringSchema
     .defined()
     .when('accountType', {
       is: 'uk',
-      then: (schema) => schema.test('digits', message, (text) => pattern.test(removeSeparators(text))),
+      then: (schema) => schema.test('digits', message, (text) => pattern.test(normalizeBankCode(text))),
     });
 }
 

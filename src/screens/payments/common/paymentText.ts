@@ -22,7 +22,7 @@ export function formatPaymentDate(isoValue: string, currentDate: string, style: 
 }
 
 export function describeCancellation({ cancellableUntil }: Payment): string {
-  return cancellableUntil === null
-    ? 'A payment for today can’t be cancelled.'
-    : `You can cancel it until the end of ${formatDate(cancellableUntil, 'weekdayDayMonth')}.`;
+  if (cancellableUntil === null) return 'A payment for today can’t be cancelled.';
+  const nonBreakingDate = formatDate(cancellableUntil, 'weekdayDayMonth').replaceAll(' ', '\u00A0');
+  return `You can cancel it until the end of ${nonBreakingDate}.`;
 }

@@ -11,7 +11,7 @@ import { useCancelPaymentMutation } from '../../../services/api/paymentsApi';
 
 function describeFailure(error: unknown): string {
   return toApiError(error).code === 'invalid_transition'
-    ? 'It’s too late to cancel this payment. Please call us if you need to stop it.'
+    ? 'It’s too late to cancel this payment. To stop it, contact your relationship manager.'
     : 'We couldn’t confirm the cancellation. Check the status, then try again.';
 }
 

@@ -7,6 +7,7 @@ import { SPACING } from '../../../constants/layout';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useShareDownload } from '../../../hooks/useShareDownload';
 import type { Payment } from '../../../services/api/api.generated';
+import { isPaymentInProgress } from '../common/isPaymentInProgress';
 import { OfflineHint } from '../common/OfflineHint';
 import { describeCancellation } from '../common/paymentText';
 import { CancelPaymentButton } from './CancelPaymentButton';
@@ -56,9 +57,11 @@ export function PaymentActions({ payment, onPayAgain }: PaymentActionsProps): Re
         )}
       </View>
       <OfflineHint message="These actions need a connection." />
-      {isCancellable && (
+      {isPaymentInProgress(payment) && (
         <AppText variant="footnote" color="textMuted" align="center">
-          {describeCancellation(payment)}
+          {isCancellable
+            ? describeCancellation(payment)
+            : 'Need to stop it? Contact your relationship manager.'}
         </AppText>
       )}
     </View>

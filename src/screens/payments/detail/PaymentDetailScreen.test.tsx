@@ -2,17 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../../test/fakeApi';
 import { createPayment, createPaymentPage, createPaymentSummary } from '../../../../test/paymentFactories';
-import { openPayments, pressControl } from '../../../../test/paymentsDriver';
+import { AVAILABLE_CASH_ROUTE, openPaymentDetail, pressControl } from '../../../../test/paymentsDriver';
 
 const CANCEL_ROUTE = 'POST /payments/payment-1/cancel';
 const EXECUTED = { status: 'executed', cancellableUntil: null };
-
-async function openDetail(overrides = {}) {
-  fakeApi.stubResponse('GET /payments/{id}', createPayment(overrides));
-  const view = await openPayments();
-  await pressControl(/Orchard Gallery Ltd/);
-  return view;
-}
 
 async function cancelPayment() {
   await pressControl('Cancel payment');
@@ -25,19 +18,29 @@ describe('PaymentDetailScreen', () => {
   });
 
   it('shows the reason for a rejection', async () => {
-    await openDetail({ status: 'rejected', cancellableUntil: null, rejectReason: 'The account is closed.' });
+    await openPaymentDetail({
+      status: 'rejected',
+      cancellableUntil: null,
+      rejectReason: 'The account is closed.',
+    });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/The account is closed\./);
   });
 
   it('offers no Cancel once the server allows none', async () => {
-    await openDetail({ cancellableUntil: null });
+    await openPaymentDetail({ cancellableUntil: null });
 
     expect(screen.queryByRole('button', { name: 'Cancel payment' })).not.toBeOnTheScreen();
   });
 
+  it('says who can stop a payment that the bank is checking', async () => {
+    await openPaymentDetail({ status: 'pending_approval', cancellableUntil: null });
+
+    expect(screen.getByText(/Contact your relationship manager/)).toBeOnTheScreen();
+  });
+
   it('sends nothing when the client keeps the payment', async () => {
-    await openDetail();
+    await openPaymentDetail();
     await pressControl('Cancel payment');
 
     await pressControl('Keep payment');
@@ -46,7 +49,7 @@ describe('PaymentDetailScreen', () => {
   });
 
   it('shows a confirmed cancellation in the timeline', async () => {
-    await openDetail();
+    await openPaymentDetail();
 
     await cancelPayment();
 
@@ -54,7 +57,7 @@ describe('PaymentDetailScreen', () => {
   });
 
   it('shows the cancellation in the list after going back', async () => {
-    await openDetail();
+    await openPaymentDetail();
     await cancelPayment();
     fakeApi.stubResponse('GET /payments', createPaymentPage([createPaymentSummary({ status: 'cancelled' })]));
 
@@ -63,9 +66,21 @@ describe('PaymentDetailScreen', () => {
     expect(screen.getByRole('button', { name: /Orchard/ })).toHaveTextContent(/Cancelled/);
   });
 
+  it('never shows the cash from before a cancellation as live', async () => {
+    await openPaymentDetail();
+    await pressControl('Pay again');
+    await pressControl('Back');
+    fakeApi.stubPending(AVAILABLE_CASH_ROUTE);
+    await cancelPayment();
+
+    await pressControl('Pay again');
+
+    expect(screen.getByRole('button', { name: /^Available/ })).not.toHaveTextContent(/£/);
+  });
+
   it('says when it is too late to cancel', async () => {
     fakeApi.stubError(CANCEL_ROUTE, 409, { code: 'invalid_transition' });
-    await openDetail();
+    await openPaymentDetail();
 
     await cancelPayment();
 
@@ -74,7 +89,7 @@ describe('PaymentDetailScreen', () => {
 
   it('shares the confirmation of an executed payment', async () => {
     fakeApi.stubResponse('GET /payments/payment-1/confirmation', '%PDF-1.3');
-    const { adapters } = await openDetail(EXECUTED);
+    const { adapters } = await openPaymentDetail(EXECUTED);
 
     await pressControl('Share confirmation');
 
@@ -83,36 +98,12 @@ describe('PaymentDetailScreen', () => {
     ]);
   });
 
-  it('repeats a payment with today as its date', async () => {
-    await openDetail(EXECUTED);
-    await pressControl('Pay again');
-
-    await pressControl('Next');
-
-    expect(fakeApi.getRequests('POST /payments')[0].body).toEqual({
-      cashAccountId: 'account-1',
-      beneficiaryId: 'beneficiary-1',
-      amount: '1250.00',
-      currency: 'GBP',
-      reference: 'INV 2291',
-      executionDate: '2027-01-08',
-    });
-  });
-
-  it('repeats the bank details of a beneficiary that is not saved', async () => {
-    await openDetail({ beneficiaryId: null });
-
-    await pressControl('Pay again');
-
-    expect(screen.getByLabelText('Sort code')).toHaveDisplayValue('40-12-76');
-  });
-
   it.each([
     ['Cancel payment', {}],
     ['Pay again', {}],
     ['Share confirmation', EXECUTED],
   ])('disables %s offline', async (name, overrides) => {
-    const { setOffline } = await openDetail(overrides);
+    const { setOffline } = await openPaymentDetail(overrides);
 
     await setOffline(true);
 

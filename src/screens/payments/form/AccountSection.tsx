@@ -31,7 +31,7 @@ function createOption(
 }
 
 export function AccountSection({ accounts, account, liveCash }: AccountSectionProps): ReactElement {
-  const { control, getValues, setValue } = useFormContext<PaymentValues>();
+  const { control, getValues, setValue, trigger } = useFormContext<PaymentValues>();
   const { field, fieldState } = useController({ control, name: 'cashAccountId' });
   const options = accounts.map((item) => {
     const liveBalance = item === account ? liveCash.balance : undefined;
@@ -43,6 +43,8 @@ export function AccountSection({ accounts, account, liveCash }: AccountSectionPr
     const currency = accounts.find(({ id }) => id === accountId)?.currency;
     // A typed amount keeps its currency, so that £500 never turns into $500 unnoticed.
     if (currency && getValues('amount') === '') setValue('currency', currency);
+    // Validation clears what the server said about the previous account.
+    else void trigger(['amount', 'currency']);
   }
 
   return (
@@ -50,6 +52,7 @@ export function AccountSection({ accounts, account, liveCash }: AccountSectionPr
       <PickerRow
         label="Pay from"
         placeholder="Choose an account"
+        missingOptionError="That account is no longer open. Choose another"
         leading={<IconDisc icon="wallet-outline" />}
         options={options}
         value={field.value}

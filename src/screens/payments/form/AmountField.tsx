@@ -1,32 +1,21 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, MAX_FONT_SCALE } from '../../../components/common/AppText';
-import { SelectChip } from '../../../components/forms/SelectChip';
+import { AppText } from '../../../components/common/AppText';
+import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
 import { SPACING } from '../../../constants/layout';
-import { FONTS, TEXT_VARIANTS } from '../../../constants/typography';
+import { FONTS } from '../../../constants/typography';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { AvailableCash, CashAccount } from '../../../services/api/api.generated';
 import { getCurrencyDecimalCount, getCurrencySymbol } from '../../../utils/currencies';
-import { listCurrencyOptions } from '../../../utils/listCurrencyOptions';
+import { CurrencyChip } from './CurrencyChip';
 import { formatAmountText, parseAmount } from './parseAmount';
 import { describeInsufficientFunds } from './paymentMessages';
 import type { PaymentValues } from './paymentSchema';
-
-const GLYPH_WIDTH_EM = 0.54;
-// The gutters and paddings on both sides of the input, and the currency chip without its label.
-const FIXED_WIDTH = 148;
-const CURRENCY_LABEL_WIDTH = 32;
-
-/** Returns the largest font size, up to that of a headline amount, at which the field shows all of `text`. */
-function useFittedFontSize(text: string): number {
-  const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - FIXED_WIDTH - CURRENCY_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  const fittedSize = Math.floor(availableWidth / (text.length * GLYPH_WIDTH_EM));
-  return Math.max(Math.min(fittedSize, TEXT_VARIANTS.amount.fontSize), TEXT_VARIANTS.caption.fontSize);
-}
+import { useAmountFontSize } from './useAmountFontSize';
 
 /** Only the server can compare an amount in another currency, because it holds the rates. */
 function findFundsError(
@@ -45,7 +34,7 @@ interface AmountFieldProps {
 }
 
 export function AmountField({ account, balance }: AmountFieldProps): ReactElement {
-  const { control, setFocus, trigger } = useFormContext<PaymentValues>();
+  const { control, setFocus } = useFormContext<PaymentValues>();
   const {
     field: { ref, value: text, onChange, onBlur },
     fieldState,
@@ -53,7 +42,9 @@ export function AmountField({ account, balance }: AmountFieldProps): ReactElemen
   const { field: currencyField, fieldState: currencyState } = useController({ control, name: 'currency' });
   const currency = currencyField.value;
   const symbol = getCurrencySymbol(currency);
-  const fontSize = useFittedFontSize(symbol + text);
+  const isLargeText = useIsLargeText();
+  const fontSize = useAmountFontSize(symbol + text, { hasCurrencyChip: !isLargeText });
+  const currencyChip = <CurrencyChip account={account} />;
   const isConverted = account !== undefined && account.currency !== currency;
 
   function showAmountAsRead(): void {
@@ -61,50 +52,50 @@ export function AmountField({ account, balance }: AmountFieldProps): ReactElemen
     onBlur();
   }
 
-  function selectCurrency(nextCurrency: string): void {
-    currencyField.onChange(nextCurrency);
-    if (text !== '') void trigger('amount');
-  }
-
   return (
-    <TextField
-      ref={ref}
-      label="Amount"
-      value={text}
-      placeholder={new Big(0).toFixed(getCurrencyDecimalCount(currency))}
-      error={
-        currencyState.error?.message ?? findFundsError(text, currency, balance) ?? fieldState.error?.message
-      }
-      hint={isConverted ? `You’ll see the cost in ${account.currency} before you confirm.` : undefined}
-      keyboardType="decimal-pad"
-      autoComplete="off"
-      returnKeyType="next"
-      submitBehavior="submit"
-      allowFontScaling={false}
-      onChangeText={onChange}
-      onBlur={showAmountAsRead}
-      onSubmitEditing={() => setFocus('reference')}
-      style={[styles.input, { fontSize }]}
-      leading={
-        <AppText variant="amount" allowFontScaling={false} aria-hidden style={[styles.symbol, { fontSize }]}>
-          {symbol}
-        </AppText>
-      }
-      trailing={
-        <SelectChip
-          title="Currency"
-          label={currency}
-          options={listCurrencyOptions(account?.paymentCurrencies ?? [currency])}
-          value={currency}
-          onChange={selectCurrency}
-        />
-      }
-    />
+    <>
+      <TextField
+        ref={ref}
+        label="Amount"
+        value={text}
+        placeholder={new Big(0).toFixed(getCurrencyDecimalCount(currency))}
+        error={
+          currencyState.error?.message ?? findFundsError(text, currency, balance) ?? fieldState.error?.message
+        }
+        hint={isConverted ? `You’ll see the cost in ${account.currency} before you confirm.` : undefined}
+        keyboardType="decimal-pad"
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        allowFontScaling={false}
+        onChangeText={onChange}
+        onBlur={showAmountAsRead}
+        onSubmitEditing={() => setFocus('reference')}
+        style={[styles.input, { fontSize }]}
+        leading={
+          <AppText
+            variant="amount"
+            allowFontScaling={false}
+            aria-hidden
+            style={[styles.symbol, { fontSize }]}
+          >
+            {symbol}
+          </AppText>
+        }
+        trailing={!isLargeText && currencyChip}
+      />
+      {isLargeText && (
+        <Field label="Currency">
+          <View style={styles.currency}>{currencyChip}</View>
+        </Field>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   input: { minHeight: 60, fontFamily: FONTS.serif },
-  // Cancels the field's gap, so that the symbol and the digits read as one amount.
-  symbol: { marginRight: -SPACING.sm },
+  // Cancels the field's gap and the variant's line height, so that the symbol and the digits read as one amount.
+  symbol: { marginRight: -SPACING.sm, lineHeight: undefined },
+  currency: { alignItems: 'flex-start' },
 });

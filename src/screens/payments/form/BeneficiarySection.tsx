@@ -39,6 +39,7 @@ export function BeneficiarySection({ beneficiaries }: { beneficiaries: Beneficia
         <PickerRow
           label="Pay to"
           placeholder="Choose a beneficiary"
+          missingOptionError="That beneficiary has been deleted. Choose who to pay"
           leading={
             savedBeneficiary ? (
               <Avatar name={savedBeneficiary.name} />

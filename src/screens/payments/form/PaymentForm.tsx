@@ -17,6 +17,7 @@ import { OfflineHint } from '../common/OfflineHint';
 import { AccountSection } from './AccountSection';
 import { BeneficiarySection } from './BeneficiarySection';
 import { DetailsSection } from './DetailsSection';
+import { PayAgainWarnings } from './PayAgainWarnings';
 import { describeInsufficientFunds, getAmountMessages, PAYMENT_MESSAGES } from './paymentMessages';
 import { createPaymentSchema, type PaymentValues } from './paymentSchema';
 import { createInitialValues, createPaymentInput } from './paymentValues';
@@ -29,6 +30,7 @@ interface PaymentFormProps {
 }
 
 export function PaymentForm({ formData, onDraftCreated }: PaymentFormProps): ReactElement {
+  const { accounts, beneficiaries, sourcePayment } = formData;
   const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
   const [createDraft] = useCreatePaymentMutation();
@@ -39,8 +41,13 @@ export function PaymentForm({ formData, onDraftCreated }: PaymentFormProps): Rea
   });
   const { isDirty, isSubmitting } = form.formState;
   const cashAccountId = useWatch({ control: form.control, name: 'cashAccountId' });
-  const account = formData.accounts.find(({ id }) => id === cashAccountId);
+  const account = accounts.find(({ id }) => id === cashAccountId);
   const liveCash = useLiveCash(account?.id);
+
+  /** A text field scrolls into view when it takes the focus. The pickers cannot take it. */
+  function scrollToPickers(): void {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
 
   function showRefusal(error: ApiError, currency: string): void {
     const amountMessages = getAmountMessages(currency);
@@ -49,6 +56,7 @@ export function PaymentForm({ formData, onDraftCreated }: PaymentFormProps): Rea
       amountMessages.insufficient_funds = describeInsufficientFunds({ ...account, availableCash }, currency);
     }
     setFormErrors(form.setError, error, { ...PAYMENT_MESSAGES, amount: amountMessages });
+    if (error.code === 'not_found') scrollToPickers();
   }
 
   async function requestDraft(values: PaymentValues): Promise<void> {
@@ -60,18 +68,18 @@ export function PaymentForm({ formData, onDraftCreated }: PaymentFormProps): Rea
 
   function submitForm(): void {
     void form.handleSubmit(requestDraft, (errors) => {
-      // A text field scrolls into view when it takes the focus. The pickers cannot take it.
-      if (errors.cashAccountId || errors.beneficiaryId) scrollRef.current?.scrollTo({ y: 0 });
+      if (errors.cashAccountId || errors.beneficiaryId) scrollToPickers();
     })();
   }
 
   return (
     <FormProvider {...form}>
       <ScrollContent ref={scrollRef}>
+        {sourcePayment && <PayAgainWarnings sourcePayment={sourcePayment} beneficiaries={beneficiaries} />}
         <GroupLabel label="From" isFirst />
-        <AccountSection accounts={formData.accounts} account={account} liveCash={liveCash} />
+        <AccountSection accounts={accounts} account={account} liveCash={liveCash} />
         <GroupLabel label="To" />
-        <BeneficiarySection beneficiaries={formData.beneficiaries} />
+        <BeneficiarySection beneficiaries={beneficiaries} />
         <GroupLabel label="Details" />
         <DetailsSection
           account={account}

@@ -13,6 +13,11 @@ import {
 const getDraftRequestBody = () => fakeApi.getRequests('POST /payments')[0].body;
 const listErrorMessages = () => screen.getAllByRole('alert').map(({ children }) => children[0]);
 
+function stubGbpAndUsdAccounts() {
+  const accounts = [createCashAccount(), createCashAccount({ id: 'account-2', currency: 'USD' })];
+  fakeApi.stubResponse('GET /cash-accounts', createCashAccountList(accounts));
+}
+
 describe('PaymentFormScreen', () => {
   it('shows an error under each empty field', async () => {
     await openPaymentForm();
@@ -39,6 +44,15 @@ describe('PaymentFormScreen', () => {
     await pressControl('Next');
 
     expect(getDraftRequestBody()).toMatchObject({ amount: '1250', currency: 'JPY' });
+  });
+
+  it('sends a pasted reference with plain punctuation', async () => {
+    await openFilledPaymentForm();
+    await enterText('Reference', '\u202aO’NEIL\u00a0INV–22\u202c ');
+
+    await pressControl('Next');
+
+    expect(getDraftRequestBody().reference).toBe("O'NEIL INV-22");
   });
 
   it('sends the chosen execution date', async () => {
@@ -74,8 +88,7 @@ describe('PaymentFormScreen', () => {
   ])(
     'with the amount %j has the currency %s after a change to a USD account',
     async (amount, expectedCurrency) => {
-      const accounts = [createCashAccount(), createCashAccount({ id: 'account-2', currency: 'USD' })];
-      fakeApi.stubResponse('GET /cash-accounts', createCashAccountList(accounts));
+      stubGbpAndUsdAccounts();
       await openPaymentForm();
       await enterText('Amount', amount);
       await pressControl(/^Pay from/);
@@ -97,6 +110,28 @@ describe('PaymentFormScreen', () => {
     await pressControl('Next');
 
     expect(listErrorMessages()).toEqual(['Enter £900.00 or less', 'Choose today or a later date']);
+  });
+
+  it('drops the limit of one account when another is chosen', async () => {
+    stubGbpAndUsdAccounts();
+    stubFieldErrors('POST /payments', { amount: 'insufficient_funds' }, { availableCash: '900.00' });
+    await openFilledPaymentForm();
+    await pressControl('Next');
+    await pressControl(/^Pay from/);
+
+    await pressControl(/USD/, 'radio');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('says that the chosen beneficiary has been deleted', async () => {
+    await openFilledPaymentForm();
+    fakeApi.stubError('POST /payments', 404, { code: 'not_found' });
+    fakeApi.stubResponse('GET /beneficiaries', { items: [] });
+
+    await pressControl('Next');
+
+    expect(screen.getByText(/^That beneficiary has been deleted/)).toBeOnTheScreen();
   });
 
   it('shows a server failure above Next', async () => {

@@ -18,6 +18,8 @@ interface PickerRowProps {
   /** Replaces the selected option's description in the row. */
   subtitle?: string;
   error?: string;
+  /** Replaces `error` while `value` names an option that no longer exists. */
+  missingOptionError: string;
   onChange: (value: string) => void;
 }
 
@@ -28,15 +30,17 @@ export function PickerRow({
   leading,
   subtitle,
   error,
+  missingOptionError,
   ...sheetProps
 }: PickerRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = sheetProps.options.find(({ value }) => value === sheetProps.value);
   const title = selectedOption?.label ?? placeholder;
   const description = subtitle ?? selectedOption?.description;
+  const errorMessage = sheetProps.value !== '' && !selectedOption ? missingOptionError : error;
 
   return (
-    <View style={error !== undefined && styles.withError}>
+    <View style={errorMessage !== undefined && styles.withError}>
       <ListRow
         leading={leading}
         title={title}
@@ -45,7 +49,7 @@ export function PickerRow({
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {error !== undefined && <FieldError message={error} />}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <OptionSheet {...sheetProps} isOpen={isOpen} title={label} onClose={() => setIsOpen(false)} />
     </View>
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { formatMoney } from '../../../utils/money';
-import { parseAmount } from './parseAmount';
+import { parseAmount, reformatAmountText } from './parseAmount';
 
 describe('parseAmount', () => {
   it.each([
@@ -11,6 +11,9 @@ describe('parseAmount', () => {
     ['8.000,5', '8000.50'],
     ['8\u00a0000,50', '8000.50'],
     [' gbp 12 ', '12.00'],
+    ['£12 GBP', '12.00'],
+    ['12,50 £', '12.50'],
+    ['\u202d1,250.00\u202c', '1250.00'],
     ['.5', '0.50'],
     ['100.', '100.00'],
     ['100,', '100.00'],
@@ -26,6 +29,8 @@ describe('parseAmount', () => {
     ['1e3', 'invalid'],
     ['-5', 'invalid'],
     ['$500', 'invalid'],
+    ['12£50', 'invalid'],
+    ['12GBP50', 'invalid'],
     ['12,3456', 'invalid'],
     ['0,500', 'invalid'],
     ['1,250,00', 'invalid'],
@@ -44,5 +49,15 @@ describe('parseAmount', () => {
     });
 
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('reformatAmountText', () => {
+  it('drops zero decimals that the new currency lacks', () => {
+    expect(reformatAmountText('1,250.00', 'GBP', 'JPY')).toBe('1,250');
+  });
+
+  it('never rounds', () => {
+    expect(reformatAmountText('1,250.50', 'GBP', 'JPY')).toBe('1250.5');
   });
 });

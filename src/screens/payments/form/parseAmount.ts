@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import { getCurrencyDecimalCount, getCurrencySymbol } from '../../../utils/currencies';
 import { formatMagnitude } from '../../../utils/numbers';
+import { removeInvisibleCharacters } from './pastedText';
 
 const DECIMAL_COMMA_PATTERN = /,\d{0,2}$/;
 /** Plain digits, or groups of three after the first. */
@@ -12,9 +13,15 @@ type AmountErrorCode = 'required' | 'invalid' | 'not_positive' | 'too_many_decim
 type ParsedAmount =
   { amount: string; errorCode?: undefined } | { amount?: undefined; errorCode: AmountErrorCode };
 
-/** Another currency's symbol stays, so that a pasted `$500` is never read as £500. */
+function removeAffix(text: string, affix: string): string {
+  if (text.startsWith(affix)) return text.slice(affix.length).trim();
+  return text.endsWith(affix) ? text.slice(0, -affix.length).trim() : text;
+}
+
+/** Any other symbol stays, so that `$500` is never read as £500, nor `12€50` as €1,250. */
 function removeCurrency(text: string, currency: string): string {
-  return text.toUpperCase().replace(currency, '').replace(getCurrencySymbol(currency), '').trim();
+  const visibleText = removeInvisibleCharacters(text).trim().toUpperCase();
+  return removeAffix(removeAffix(visibleText, currency), getCurrencySymbol(currency));
 }
 
 /** Reads a typed or pasted amount. A comma before one or two final digits is the decimal point. */
@@ -38,4 +45,10 @@ export function parseAmount(text: string, currency: string): ParsedAmount {
 export function formatAmountText(text: string, currency: string): string {
   const { amount } = parseAmount(text, currency);
   return amount === undefined ? text : formatMagnitude(new Big(amount), getCurrencyDecimalCount(currency));
+}
+
+/** Keeps the number and changes its decimals, so that `1,250.00` in pounds becomes `1,250` in yen. */
+export function reformatAmountText(text: string, previousCurrency: string, currency: string): string {
+  const { amount } = parseAmount(text, previousCurrency);
+  return formatAmountText(amount === undefined ? text : new Big(amount).toFixed(), currency);
 }

@@ -2,14 +2,14 @@ import { boolean, object, string, type ObjectSchema } from 'yup';
 
 import { beneficiarySchema, type BeneficiaryValues } from '../beneficiaries/beneficiarySchema';
 import { parseAmount } from './parseAmount';
+import { normalizeReference } from './pastedText';
 import { getAmountMessages, MAX_REFERENCE_LENGTH, PAYMENT_MESSAGES } from './paymentMessages';
 import type { PaymentFormData } from './usePaymentFormData';
 
 /** The `beneficiaryId` with which the form uses its own `beneficiary` fields. */
 export const NEW_BENEFICIARY_ID = 'new';
 
-// The server straightens the curly apostrophes that phone keyboards type.
-const REFERENCE_PATTERN = /^[A-Za-z0-9\s/?:().,'‘’+&-]*$/;
+const REFERENCE_PATTERN = /^[A-Za-z0-9 /?:().,'+&-]*$/;
 
 export interface PaymentValues {
   cashAccountId: string;
@@ -47,7 +47,7 @@ export function createPaymentSchema({
       }),
     currency: string().required(),
     reference: string()
-      .trim()
+      .transform(normalizeReference)
       .required(PAYMENT_MESSAGES.reference.required)
       .max(MAX_REFERENCE_LENGTH, PAYMENT_MESSAGES.reference.too_long)
       .matches(REFERENCE_PATTERN, PAYMENT_MESSAGES.reference.invalid_characters),

@@ -24,7 +24,8 @@ export function createInitialValues(formData: PaymentFormData): PaymentValues {
     amount: sourcePayment ? formatAmountText(sourcePayment.amount, sourcePayment.currency) : '',
     currency: sourcePayment?.currency ?? firstAccount?.currency ?? '',
     reference: sourcePayment?.reference ?? '',
-    executionDate: formData.earliestExecutionDate,
+    executionDate:
+      sourcePayment?.status === 'draft' ? sourcePayment.executionDate : formData.earliestExecutionDate,
   };
 }
 

@@ -11,7 +11,7 @@ import type { QueryResult } from '../../../types/queryResult';
 export interface PaymentFormData extends Omit<CashAccountList, 'items'> {
   accounts: CashAccount[];
   beneficiaries: Beneficiary[];
-  /** The payment that "Pay again" repeats. */
+  /** The payment that "Pay again" repeats, or a refused draft to edit. */
   sourcePayment?: Payment;
 }
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Avatar } from '../../../components/common/Avatar';
@@ -6,12 +6,13 @@ import { MoneyText } from '../../../components/common/MoneyText';
 import { GroupedList } from '../../../components/lists/GroupedList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SPACING } from '../../../constants/layout';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { PaymentPage, PaymentSummary } from '../../../services/api/api.generated';
 import { groupItems } from '../../../utils/groupItems';
 import { joinDetails } from '../../../utils/text';
+import { isPaymentInProgress } from '../common/isPaymentInProgress';
 import { PaymentStatusBadge } from '../common/PaymentStatusBadge';
 import { formatPaymentDate } from '../common/paymentText';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface PaymentListProps {
   pages: PaymentPage[];
@@ -34,8 +35,8 @@ function mergePages(pages: PaymentPage[]): ListedPayment[] {
   return [...new Map(payments.map((payment) => [payment.id, payment])).values()];
 }
 
-function getGroupTitle({ status }: PaymentSummary): string {
-  return status === 'submitted' || status === 'pending_approval' ? 'In progress' : 'Completed';
+function getGroupTitle(payment: PaymentSummary): string {
+  return isPaymentInProgress(payment) ? 'In progress' : 'Completed';
 }
 
 export function PaymentList({
@@ -45,14 +46,16 @@ export function PaymentList({
   ...listProps
 }: PaymentListProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
-  const groups = useMemo(() => groupItems(mergePages(pages), getGroupTitle), [pages]);
+  // Not memoised: FlashList reports its end once per array, and must report it again after a refetch.
+  const groups = groupItems(mergePages(pages), getGroupTitle);
 
   function renderRow(payment: ListedPayment): ReactElement {
+    const details = [payment.dateText, payment.reference];
     return (
       <ListRow
         leading={!isNarrow && <Avatar name={payment.beneficiaryName} />}
         title={payment.beneficiaryName}
-        subtitle={joinDetails(payment.dateText, payment.reference)}
+        subtitle={isNarrow ? details.join('\n') : joinDetails(...details)}
         trailing={
           <>
             <MoneyText amount={payment.amount} currency={payment.currency} weight="semibold" />

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { SPACING } from '../../../constants/layout';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { OfflineHint } from '../common/OfflineHint';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface PaymentListActionsProps {
   onNewPayment: () => void;
-  onBeneficiaries: () => void;
+  /** Absent when the header has this action. */
+  onBeneficiaries?: () => void;
 }
 
 export function PaymentListActions({ onNewPayment, onBeneficiaries }: PaymentListActionsProps): ReactElement {
@@ -25,12 +26,14 @@ export function PaymentListActions({ onNewPayment, onBeneficiaries }: PaymentLis
           onPress={onNewPayment}
           style={styles.primary}
         />
-        <Button
-          label="Beneficiaries"
-          variant="secondary"
-          onPress={onBeneficiaries}
-          style={styles.secondary}
-        />
+        {onBeneficiaries && (
+          <Button
+            label="Beneficiaries"
+            variant="secondary"
+            onPress={onBeneficiaries}
+            style={styles.secondary}
+          />
+        )}
       </View>
       <OfflineHint />
     </View>

@@ -8,6 +8,7 @@ import { IconDisc } from '../../../components/common/IconDisc';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PaymentNotice, PaymentNoticeHighlight } from '../../../services/api/api.generated';
 
 const ICONS: Record<PaymentNoticeHighlight['icon'], IconName> = {
@@ -26,6 +27,7 @@ interface PaymentNoticeCardProps {
 
 export function PaymentNoticeCard({ notice, onDismiss }: PaymentNoticeCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   useAnnouncement(notice.title);
 
   return (
@@ -38,14 +40,14 @@ export function PaymentNoticeCard({ notice, onDismiss }: PaymentNoticeCardProps)
     >
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <IconDisc icon="sparkles-outline" size={64} />
+          {!isLargeText && <IconDisc icon="sparkles-outline" size={64} />}
           <AppText role="heading" variant="heading" align="center">
             {notice.title}
           </AppText>
         </View>
         {notice.highlights.map(({ icon, title, description }, index) => (
           <View key={index} accessible style={styles.highlight}>
-            <Icon name={ICONS[icon]} size={24} color="primary" />
+            {!isLargeText && <Icon name={ICONS[icon]} size={24} color="primary" />}
             <View style={styles.texts}>
               <AppText weight="medium">{title}</AppText>
               <AppText variant="footnote" color="textMuted">

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Portal } from '../../../components/modals/Portal';
 import { DURATION_MS, SPACING } from '../../../constants/layout';
-import { useTheme } from '../../../contexts/ThemeContext';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useGetProfileQuery } from '../../../services/api/api.generated';
 import { useMarkPaymentNoticeSeenMutation } from '../../../services/api/paymentsApi';
@@ -16,7 +17,7 @@ const REDUCED_MOTION_DURATION_MS = 1;
 
 /** Shows the notice that the client has not dismissed yet. It waits for a connection, which Dismiss needs. */
 export function PaymentNoticeModal(): ReactElement | null {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
   const isOffline = useIsOffline();
@@ -38,7 +39,8 @@ export function PaymentNoticeModal(): ReactElement | null {
         animationIn="fadeIn"
         animationInTiming={durationMs}
         backdropTransitionInTiming={durationMs}
-        backdropColor={colors.backdrop}
+        // The default backdrop is a touchable, and a tap outside does not dismiss the notice.
+        customBackdrop={<View style={styles.backdrop} />}
         backdropOpacity={1}
         onBackButtonPress={dismissNotice}
         style={{
@@ -52,3 +54,7 @@ export function PaymentNoticeModal(): ReactElement | null {
     </Portal>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

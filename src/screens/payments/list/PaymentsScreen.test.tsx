@@ -4,6 +4,16 @@ import { fakeApi } from '../../../../test/fakeApi';
 import { createPaymentPage, createPaymentSummary } from '../../../../test/paymentFactories';
 import { openPayments, pressControl } from '../../../../test/paymentsDriver';
 
+const OLDER_PAGE = createPaymentPage([
+  createPaymentSummary({ id: 'payment-2', beneficiaryName: 'Harbour Yard' }),
+]);
+
+function stubPages(getOlderPage) {
+  fakeApi.stubResponse('GET /payments', ({ params }) =>
+    params.cursor ? getOlderPage() : createPaymentPage(undefined, 'cursor-1'),
+  );
+}
+
 describe('PaymentsScreen', () => {
   it('shows a payment with its date, reference, amount and status', async () => {
     await openPayments();
@@ -25,15 +35,20 @@ describe('PaymentsScreen', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    const olderPage = createPaymentPage([
-      createPaymentSummary({ id: 'payment-2', beneficiaryName: 'Harbour Yard' }),
-    ]);
-    fakeApi.stubResponse('GET /payments', ({ params }) =>
-      params.cursor ? olderPage : createPaymentPage(undefined, 'cursor-1'),
-    );
+    stubPages(() => OLDER_PAGE);
     await openPayments();
 
     fireEvent(screen.getByTestId('payment-list'), 'endReached');
+
+    expect(await screen.findByText('Harbour Yard')).toBeOnTheScreen();
+  });
+
+  it('loads a failed page on Retry', async () => {
+    stubPages(jest.fn(() => OLDER_PAGE).mockRejectedValueOnce(new Error('stubbed failure')));
+    await openPayments();
+    await screen.findByRole('alert');
+
+    await pressControl('Retry');
 
     expect(await screen.findByText('Harbour Yard')).toBeOnTheScreen();
   });

@@ -7,6 +7,8 @@ import { Screen } from '../../../components/common/Screen';
 import { StateView } from '../../../components/common/StateView';
 import { TitleHeader } from '../../../components/common/TitleHeader';
 import { ListSkeleton } from '../../../components/lists/ListSkeleton';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useListPaymentPagesInfiniteQuery } from '../../../services/api/paymentsApi';
 import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
@@ -16,9 +18,14 @@ import { PaymentNoticeModal } from './PaymentNoticeModal';
 
 export function PaymentsScreen({ navigation }: PaymentsScreenProps<'Payments'>): ReactElement {
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const query = useListPaymentPagesInfiniteQuery();
   const { refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  const canLoadNextPage = hasNextPage && !query.isFetching && !query.isError;
   const isEmpty = query.data?.pages[0]?.items.length === 0;
+  // At a large text size, two pinned buttons would leave little room for the list.
+  const hasHeaderAction = isEmpty || isLargeText;
 
   // The bank and the other screens of this stack both change statuses.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
@@ -31,7 +38,7 @@ export function PaymentsScreen({ navigation }: PaymentsScreenProps<'Payments'>):
       <TitleHeader
         title="Payments"
         actions={
-          isEmpty && (
+          hasHeaderAction && (
             <IconButton
               icon="people-outline"
               accessibilityLabel="Beneficiaries"
@@ -41,8 +48,17 @@ export function PaymentsScreen({ navigation }: PaymentsScreenProps<'Payments'>):
           )
         }
       />
-      {!isEmpty && <PaymentListActions onNewPayment={openForm} onBeneficiaries={openBeneficiaries} />}
-      <QueryView query={query} skeleton={<ListSkeleton />} errorTitle="We couldn’t load your payments">
+      {!isEmpty && (
+        <PaymentListActions
+          onNewPayment={openForm}
+          onBeneficiaries={hasHeaderAction ? undefined : openBeneficiaries}
+        />
+      )}
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton hasDiscs={!isNarrow} />}
+        errorTitle="We couldn’t load your payments"
+      >
         {({ pages }) =>
           isEmpty ? (
             <StateView
@@ -61,7 +77,7 @@ export function PaymentsScreen({ navigation }: PaymentsScreenProps<'Payments'>):
               pages={pages}
               isLoadingMore={isFetchingNextPage}
               onRefresh={refetch}
-              onEndReached={hasNextPage ? fetchNextPage : undefined}
+              onEndReached={canLoadNextPage ? fetchNextPage : undefined}
               onSelect={(paymentId) => navigation.navigate('PaymentDetail', { paymentId })}
             />
           )

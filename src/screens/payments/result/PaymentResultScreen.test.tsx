@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../../test/fakeApi';
-import { createAvailableCash, createPayment } from '../../../../test/paymentFactories';
+import { createAvailableCash, createPayment, createPaymentPage } from '../../../../test/paymentFactories';
 import {
   AVAILABLE_CASH_ROUTE,
   confirmWithPin,
@@ -46,6 +46,17 @@ describe('PaymentResultScreen', () => {
     await openResult();
 
     expect(await screen.findByText('n/a')).toBeOnTheScreen();
+  });
+
+  it('has the payment in the list before Done is pressed', async () => {
+    fakeApi.stubResponse('GET /payments', createPaymentPage([]));
+    stubSubmission(() => fakeApi.stubResponse('GET /payments', createPaymentPage()));
+    await openResult();
+    fakeApi.stubPending('GET /payments');
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: /Orchard/ })).toBeOnTheScreen();
   });
 
   it('leaves neither the form nor Review for a back button or gesture to return to', async () => {

@@ -13,6 +13,7 @@ import { ScrollContent } from '../../../components/common/ScrollContent';
 import { DURATION_MS, SPACING } from '../../../constants/layout';
 import { useMoneyFormatter } from '../../../contexts/AmountMaskContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useGetPaymentQuery } from '../../../services/api/paymentsApi';
 import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
 import { PaymentSkeleton } from '../common/PaymentSkeleton';
@@ -28,6 +29,7 @@ export function PaymentResultScreen({
 }: PaymentsScreenProps<'PaymentResult'>): ReactElement {
   const { paymentId } = route.params;
   const formatAmount = useMoneyFormatter();
+  const isShortWindow = useIsShortWindow();
   // Review cached the payment before it opened this screen.
   const { data: payment } = useGetPaymentQuery(paymentId);
   useAnnouncement(TITLE);
@@ -40,7 +42,7 @@ export function PaymentResultScreen({
         <ScrollContent contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <Animated.View entering={ZoomIn.duration(DURATION_MS.long)}>
-              <IconDisc icon="checkmark" tone="positive" size={88} />
+              <IconDisc icon="checkmark" tone="positive" size={isShortWindow ? 56 : 88} />
             </Animated.View>
             <AppText role="heading" variant="title" align="center" style={styles.title}>
               {TITLE}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,14 +30,18 @@ const WARNINGS: Record<PaymentWarning, { title: string; message: string }> = {
 interface PaymentReviewProps {
   draft: Payment;
   onEdit: () => void;
-  /** Leaves the form too, so that a payment of unknown outcome is not entered a second time. */
+  /** Called when a submission first gets no answer. */
+  onUnanswered: () => void;
+  /** Called when the client leaves before the outcome is known. */
   onExit: () => void;
 }
 
-export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): ReactElement {
+export function PaymentReview({ draft, onEdit, onUnanswered, onExit }: PaymentReviewProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { submission, submitDraft } = useSubmission(draft);
-  const leaveGuard = useLeaveGuard(submission.step === 'sending' || submission.step === 'checking');
+  const { submission, hasUnansweredRequest, submitDraft } = useSubmission(draft);
+  const mayHaveBeenSent =
+    submission.step === 'sending' || (hasUnansweredRequest && submission.step !== 'refused');
+  const leaveGuard = useLeaveGuard(mayHaveBeenSent);
   const [bodyHeight, setBodyHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // The keypad may cover the content's bottom padding.
@@ -45,6 +49,10 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
   const warnings = draft.warnings.map((warning) => (
     <Notice key={warning} kind="warning" {...WARNINGS[warning]} />
   ));
+
+  useEffect(() => {
+    if (hasUnansweredRequest) onUnanswered();
+  }, [hasUnansweredRequest, onUnanswered]);
 
   return (
     <View
@@ -74,7 +82,7 @@ export function PaymentReview({ draft, onEdit, onExit }: PaymentReviewProps): Re
         title="We’re still checking"
         message="If this payment reached us, it will appear in your payments. Look there before you pay again."
         confirmLabel="Go to payments"
-        cancelLabel="Keep waiting"
+        cancelLabel="Stay here"
         onConfirm={onExit}
       />
     </View>

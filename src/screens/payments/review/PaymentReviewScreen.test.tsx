@@ -11,6 +11,10 @@ import {
   SUBMIT_ROUTE,
 } from '../../../../test/paymentsDriver';
 
+function shrinkReview() {
+  fireEvent(screen.getByTestId('review'), 'layout', { nativeEvent: { layout: { height: 300 } } });
+}
+
 describe('PaymentReviewScreen', () => {
   it.each([
     [{ warnings: ['first_payment'] }, /^First payment to these details/],
@@ -34,9 +38,18 @@ describe('PaymentReviewScreen', () => {
   it('keeps the keypad closed where it would cover the details', async () => {
     await openReview();
 
-    fireEvent(screen.getByTestId('review'), 'layout', { nativeEvent: { layout: { height: 300 } } });
+    shrinkReview();
 
     expect(screen.getByRole('button', { name: 'Confirm with PIN' })).toBeOnTheScreen();
+  });
+
+  it('keeps a touched keypad open when a banner takes its height', async () => {
+    await openReview();
+    fireEvent(screen.getByRole('button', { name: '1' }), 'touchStart');
+
+    shrinkReview();
+
+    expect(screen.getByRole('button', { name: '1' })).toBeOnTheScreen();
   });
 
   it('goes back to the filled form', async () => {

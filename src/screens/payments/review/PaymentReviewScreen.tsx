@@ -7,35 +7,28 @@ import { playHaptic } from '../../../services/device/haptics';
 import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
 import { PaymentSkeleton } from '../common/PaymentSkeleton';
 import { PaymentReview } from './PaymentReview';
+import { useReviewNavigation } from './useReviewNavigation';
 
 export function PaymentReviewScreen({
   navigation,
   route,
 }: PaymentsScreenProps<'PaymentReview'>): ReactElement {
-  const { paymentId } = route.params;
+  const { openForm, removeForm, openList, openResult } = useReviewNavigation({ navigation, route });
   // The form cached the draft before it opened this screen.
-  const { data: payment } = useGetPaymentQuery(paymentId);
+  const { data: payment } = useGetPaymentQuery(route.params.paymentId);
   const isSubmitted = payment !== undefined && payment.status !== 'draft';
 
-  // The form and this screen leave the stack, so no back button or gesture can return to them.
   useEffect(() => {
     if (!isSubmitted) return;
     playHaptic('success');
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Payments' }, { name: 'PaymentResult', params: { paymentId } }],
-    });
-  }, [isSubmitted, navigation, paymentId]);
+    openResult();
+  }, [isSubmitted, openResult]);
 
   return (
     <Screen>
       <BackHeader title="Review" onBack={navigation.goBack} />
       {payment ? (
-        <PaymentReview
-          draft={payment}
-          onEdit={navigation.goBack}
-          onExit={() => navigation.reset({ index: 0, routes: [{ name: 'Payments' }] })}
-        />
+        <PaymentReview draft={payment} onEdit={openForm} onUnanswered={removeForm} onExit={openList} />
       ) : (
         <PaymentSkeleton />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/common/AppText';
@@ -22,31 +22,39 @@ export function ReviewPanel({ title, message, children }: ReviewPanelProps): Rea
   useAnnouncement(joinLabels(title, message));
 
   return (
-    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <AppText role="heading" weight="semibold" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {title}
-      </AppText>
-      <AppText
-        variant="footnote"
-        color="textMuted"
-        align="center"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.message}
+    <View style={styles.panel}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
       >
-        {message}
-      </AppText>
-      {children}
+        <AppText role="heading" weight="semibold" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {title}
+        </AppText>
+        <AppText
+          variant="footnote"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {children}
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    padding: SPACING.lg,
+    // At a large text size, an error can make the content taller than the screen.
+    maxHeight: '100%',
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
+  content: { padding: SPACING.lg },
   message: { marginTop: SPACING.xxs, marginBottom: SPACING.md },
 }));

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { PinInput } from '../../../components/forms/PinInput';
 import { SPACING } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/ThemeContext';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { ReviewPanel } from './ReviewPanel';
@@ -29,6 +30,7 @@ export function SubmissionPanel({
 }: SubmissionPanelProps): ReactElement {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const isLocked = useIsLocked();
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
 
@@ -62,7 +64,10 @@ export function SubmissionPanel({
     );
   }
 
-  const isKeypadOpen = doesKeypadFit || isKeypadRequested;
+  const pinError = submission.step === 'enteringPin' ? submission.error : undefined;
+  // A keypad in use stays open when a banner takes some of its height.
+  const isKeypadOpen = doesKeypadFit || isKeypadRequested || pinError !== undefined;
+  const requestKeypad = (): void => setIsKeypadRequested(true);
   const { title, message } =
     submission.step === 'notReceived'
       ? { title: 'We haven’t received it yet', message: 'Enter your PIN again. It can’t be sent twice.' }
@@ -75,18 +80,20 @@ export function SubmissionPanel({
     <ReviewPanel title={title} message={isOffline ? 'Payments need a connection.' : message}>
       {/* Locking unmounts the keypad, so the digits typed before an idle timeout do not outlive it. */}
       {isKeypadOpen && !isLocked ? (
-        <PinInput
-          variant="sheet"
-          error={submission.step === 'enteringPin' ? submission.error : null}
-          isDisabled={isOffline || submission.step === 'sending'}
-          onSubmit={onSubmit}
-        />
+        <View onTouchStart={requestKeypad}>
+          <PinInput
+            variant="sheet"
+            error={pinError}
+            isDisabled={isOffline || submission.step === 'sending'}
+            onSubmit={onSubmit}
+          />
+        </View>
       ) : (
         <Button
           label="Confirm with PIN"
-          icon="keypad-outline"
+          icon={isLargeText ? undefined : 'keypad-outline'}
           isDisabled={isOffline}
-          onPress={() => setIsKeypadRequested(true)}
+          onPress={requestKeypad}
         />
       )}
     </ReviewPanel>

@@ -1,5 +1,6 @@
 import type { ApiError } from '../../../services/api/apiError';
 import { getErrorMessage } from '../../../services/api/errorMessages';
+import { isOutcomeUnknown } from '../../../services/api/isOutcomeUnknown';
 import { formatMoney } from '../../../utils/money';
 
 export type Submission =
@@ -10,8 +11,6 @@ export type Submission =
   /** After such a request, the server still holds a draft. */
   | { step: 'notReceived' }
   | { step: 'refused'; reason: string };
-
-const FIRST_SERVER_ERROR_STATUS = 500;
 
 const REASONS_BY_FIELD: Record<string, string> = {
   cashAccountId: 'This account is no longer open. Choose another one.',
@@ -27,7 +26,7 @@ export function createFundsRefusal(availableCash: string | null, currency: strin
 }
 
 export function interpretSubmissionError(error: ApiError, debitCurrency: string): Submission {
-  if (error.status === undefined || error.status >= FIRST_SERVER_ERROR_STATUS) return { step: 'checking' };
+  if (isOutcomeUnknown(error)) return { step: 'checking' };
   switch (error.code) {
     case 'insufficient_funds':
       return createFundsRefusal(error.availableCash ?? null, debitCurrency);
@@ -35,7 +34,7 @@ export function interpretSubmissionError(error: ApiError, debitCurrency: string)
     case 'not_found':
       return {
         step: 'refused',
-        reason: 'This review has expired. Go back and choose Next to start a new one.',
+        reason: 'This review has expired. Choose Edit payment, then Next.',
       };
     case 'validation_failed': {
       const reason = error.fieldErrors?.map(({ field }) => REASONS_BY_FIELD[field]).find(Boolean);

@@ -22,6 +22,12 @@ async function submitWithoutAnswer() {
   await confirmWithPin();
 }
 
+async function submitWithoutArrival() {
+  fakeApi.stubResponse(STATUS_ROUTE, createDraft());
+  await submitWithoutAnswer();
+  await advanceTime(STATUS_CHECK_DELAY_MS);
+}
+
 describe('a submission that gets no answer', () => {
   it.each(['stubTimeout', 'stubNetworkFailure', 'stubError'])(
     'is being checked after %s',
@@ -52,9 +58,7 @@ describe('a submission that gets no answer', () => {
   });
 
   it('can be confirmed again, even if its late arrival has emptied the account', async () => {
-    fakeApi.stubResponse(STATUS_ROUTE, createDraft());
-    await submitWithoutAnswer();
-    await advanceTime(STATUS_CHECK_DELAY_MS);
+    await submitWithoutArrival();
     fakeApi.stubResponse(AVAILABLE_CASH_ROUTE, createAvailableCash({ availableCash: '0.00' }));
     fakeApi.stubResponse(SUBMIT_ROUTE, createPayment());
 
@@ -71,5 +75,35 @@ describe('a submission that gets no answer', () => {
     await pressControl('Go to payments');
 
     expect(screen.getByRole('heading', { name: 'Payments' })).toBeOnTheScreen();
+  });
+
+  it('removes the filled form from the stack', async () => {
+    fakeApi.stubPending(STATUS_ROUTE);
+
+    await submitWithoutAnswer();
+
+    expect(screen.queryByLabelText('Reference', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it('still asks before leaving after a check has not found it', async () => {
+    await submitWithoutArrival();
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'We’re still checking' })).toBeOnTheScreen();
+  });
+
+  it('can be edited, with its date, once the bank has refused it', async () => {
+    await submitWithoutArrival();
+    fakeApi.stubError(SUBMIT_ROUTE, 409, { code: 'draft_expired' });
+    await confirmWithPin();
+    await pressControl('Edit payment');
+
+    await pressControl('Next');
+
+    expect(fakeApi.getRequests('POST /payments')[1].body).toMatchObject({
+      amount: '1250.00',
+      executionDate: '2027-01-11',
+    });
   });
 });

@@ -16,6 +16,8 @@ const STATUS_POLL_INTERVAL_MS = 3000;
 
 interface SubmissionControl {
   submission: Submission;
+  /** Stays true after a request that got no answer, because that request can still arrive. */
+  hasUnansweredRequest: boolean;
   /** Resolves to false if the client must enter the PIN again. */
   submitDraft: (pin: string) => Promise<boolean>;
 }
@@ -29,10 +31,10 @@ export function useSubmission(draft: Payment): SubmissionControl {
   const [unansweredAt, setUnansweredAt] = useState<number | null>(null);
   const [fetchAvailableCash] = useLazyGetAvailableCashQuery();
   const [submitPayment] = useSubmitPaymentMutation();
+  const hasUnansweredRequest = unansweredAt !== null;
 
-  // The poll continues after "not received", because a delayed request can still arrive.
   const { fulfilledTimeStamp: checkedAt = 0 } = useGetPaymentQuery(
-    unansweredAt === null ? skipToken : draft.id,
+    hasUnansweredRequest ? draft.id : skipToken,
     {
       refetchOnMountOrArgChange: true,
       pollingInterval: STATUS_POLL_INTERVAL_MS,
@@ -46,7 +48,7 @@ export function useSubmission(draft: Payment): SubmissionControl {
       return { step: 'enteringPin', error: getErrorMessage(balanceError) };
     }
     // After an unanswered request, this payment may itself be what lowered the balance.
-    if (balance && unansweredAt === null && new Big(draft.debitAmount).gt(balance.availableCash)) {
+    if (balance && !hasUnansweredRequest && new Big(draft.debitAmount).gt(balance.availableCash)) {
       return createFundsRefusal(balance.availableCash, balance.currency);
     }
     const { error } = await submitPayment({ id: draft.id, paymentSubmission: { pin } });
@@ -64,7 +66,11 @@ export function useSubmission(draft: Payment): SubmissionControl {
   // The first check can overtake a slow submission, so only a later one counts.
   const isNotReceived =
     submission.step === 'checking' &&
-    unansweredAt !== null &&
+    hasUnansweredRequest &&
     checkedAt >= unansweredAt + STATUS_POLL_INTERVAL_MS;
-  return { submission: isNotReceived ? { step: 'notReceived' } : submission, submitDraft };
+  return {
+    submission: isNotReceived ? { step: 'notReceived' } : submission,
+    hasUnansweredRequest,
+    submitDraft,
+  };
 }
