@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
 import { openTab, pressButton, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureState';
 import { createClient } from '../support/clients';
 import { getPdfFrame, openDocument, publishDocument } from '../support/documents';
 import { failRequests, goOffline, suspendRequests, transformResponses } from '../support/network';
@@ -16,11 +17,6 @@ const READ_DOCUMENT_TITLE = 'Portfolio valuation';
 async function openDocumentsTab(page, client = TEST_LOGINS.established) {
   await signIn(page, client);
   await openTab(page, 'Documents');
-}
-
-async function captureState(page, name, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 function pressFirstStatement(page) {

@@ -1,8 +1,6 @@
-import { expect } from '@playwright/test';
-
 import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
 import { enterPin, openApp, openTab, pressButton, signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureState';
 import { createClient } from '../support/clients';
 import {
   failRequests,
@@ -31,71 +29,71 @@ async function openProfile(page, client = TEST_LOGINS.established) {
   await openTab(page, 'Profile');
 }
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `profile-${name}`);
-}
-
 test('profile and its dialogs', async ({ page }) => {
   await openProfile(page);
-  await captureWithText(page, 'Client 004217', 'loaded');
+  await captureState(page, 'profile-loaded', 'Client 004217');
 
   await pressButton(page, 'Appearance, System');
-  await captureScreen(page, 'profile-appearance');
+  await captureState(page, 'profile-appearance', 'Follows your phone’s setting');
   await page.getByRole('radio', { name: 'System' }).click();
 
   await pressButton(page, 'Sign out');
-  await captureWithText(page, 'Sign out?', 'sign-out');
+  await captureState(page, 'profile-sign-out', 'Sign out?');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Reporting currency, GBP');
-  await captureWithText(page, 'Pound sterling', 'currency');
+  await captureState(page, 'profile-currency', 'Pound sterling');
 });
 
 test('profile with a long name and no earlier sign-in', async ({ page }) => {
   await transformResponses(page, '/me', (body) => ({ ...body, fullName: LONG_NAME, previousSignInAt: null }));
   await openProfile(page);
-  await captureWithText(page, 'This is your first sign-in', 'long-name');
+  await captureState(page, 'profile-long-name', 'This is your first sign-in');
 });
 
 test('profile while loading', async ({ page }) => {
   await suspendRequests(page, '/me');
   await openProfile(page);
-  await captureScreen(page, 'profile-loading');
+  await captureState(page, 'profile-loading', 'Preferences');
 });
 
 test('profile after an error, and offline', async ({ page }) => {
   await failRequests(page, '/me');
   await openProfile(page);
-  await captureWithText(page, 'We couldn’t load your details', 'error');
+  await captureState(page, 'profile-error', 'We couldn’t load your details');
 
   await restoreRequests(page);
   await goOffline(page);
   await openApp(page);
   await openTab(page, 'Profile');
-  await captureWithText(page, 'Your details will load', 'offline');
+  await captureState(page, 'profile-offline', 'Your details will load');
 });
 
 test('change password', async ({ page }) => {
   await openProfile(page);
   await pressButton(page, 'Change password');
-  await captureWithText(page, 'Choose a new password', 'change-password');
+  await captureState(page, 'profile-change-password', 'Choose a new password');
 
   await page.getByLabel('New password', { exact: true }).fill('short');
   await pressButton(page, 'Change password');
-  await captureScreen(page, 'profile-change-password-errors');
+  await captureState(page, 'profile-change-password-errors', 'Enter your current password');
 });
 
 test('change PIN', async ({ page }) => {
   await openProfile(page, await createClient());
   await pressButton(page, 'Change PIN');
-  await captureWithText(page, 'Change your PIN', 'change-pin');
+  await captureState(page, 'profile-change-pin', 'Change your PIN');
 
   await enterPin(page, '918273');
-  await captureWithText(page, '4 attempts remaining', 'change-pin-incorrect');
+  await captureState(page, 'profile-change-pin-incorrect', '4 attempts remaining');
 
   await enterPin(page);
-  await captureWithText(page, 'Choose a new PIN', 'change-pin-new');
+  await captureState(page, 'profile-change-pin-new', 'Choose a new PIN');
+
+  await failRequests(page, '/auth/change-credential');
+  await enterPin(page, '730158');
+  await enterPin(page, '730158');
+  await captureState(page, 'profile-change-pin-unconfirmed', 'Check your PIN');
 });
 
 for (const [state, expectedText, prepareRequests] of [
@@ -111,7 +109,7 @@ for (const [state, expectedText, prepareRequests] of [
     await prepareRequests(page);
     await openProfile(page);
     await pressButton(page, 'Recent activity');
-    await captureWithText(page, expectedText, `activity-${state}`);
+    await captureState(page, `profile-activity-${state}`, expectedText);
   });
 }
 
@@ -119,18 +117,18 @@ test('recent activity after an error, and offline', async ({ page }) => {
   await failRequests(page, EVENTS_PATH);
   await openProfile(page);
   await pressButton(page, 'Recent activity');
-  await captureWithText(page, 'We couldn’t load your activity', 'activity-error');
+  await captureState(page, 'profile-activity-error', 'We couldn’t load your activity');
 
   await restoreRequests(page);
   await goOffline(page);
-  await captureWithText(page, 'This needs a connection', 'activity-offline');
+  await captureState(page, 'profile-activity-offline', 'This needs a connection');
 });
 
 test('legal notices', async ({ page }) => {
   await openProfile(page);
   await pressButton(page, 'Legal notices');
-  await captureWithText(page, 'Font licences', 'legal-notices');
+  await captureState(page, 'profile-legal-notices', 'Font licences');
 
   await page.getByRole('button', { name: 'Investment risk' }).click();
-  await captureWithText(page, 'Your capital is at risk', 'legal-notice');
+  await captureState(page, 'profile-legal-notice', 'Your capital is at risk');
 });

@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { TEST_PIN } from '../../server/dev/seed/testLogins';
+import { TEST_LOGINS, TEST_PIN } from '../../server/dev/seed/testLogins';
 import { sendRequest, sendStaffRequest } from './api';
 import { enterPin, openTab, pressButton, signIn } from './app';
 import { createClient } from './clients';
 import { getRelativeDate } from './dates';
 import { importPortfolio } from './importPortfolio';
+import { failRequests, transformResponses } from './network';
 
 const GALLERY = { name: 'Orchard Gallery Ltd', sortCode: '40-12-76', accountNumber: '31926819' };
 
@@ -50,6 +51,12 @@ export async function openPayments(page, client) {
   await openTab(page, 'Payments');
 }
 
+/** Hides the notice in the response, because Dismiss would change the seeded client. */
+export async function openSeededPayments(page) {
+  await transformResponses(page, '/me', (profile) => ({ ...profile, paymentNotice: null }));
+  await openPayments(page, TEST_LOGINS.established);
+}
+
 export async function openPaymentForm(page, client) {
   await openPayments(page, client);
   await pressButton(page, 'New payment');
@@ -89,4 +96,9 @@ export async function confirmPayment(page) {
   await pressButton(page, 'Next');
   await enterPin(page);
   await expect(page.getByRole('heading', { name: 'Payment submitted' })).toBeVisible();
+}
+
+/** Leaves a submission and the checks of its status without an answer. */
+export function failSubmission(page) {
+  return failRequests(page, '/payments/{*,*/submit}', 503, 'service_unavailable');
 }
