@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import appConfig from '../app.json';
 import {
   advanceTime,
   device,
@@ -28,7 +29,7 @@ function relaunchOffline(afterMs = 0) {
   return relaunchApp({ afterMs, isConnected: false });
 }
 
-async function reconnect() {
+async function restoreConnection() {
   setConnected(true);
   await advanceTime(3000);
 }
@@ -68,11 +69,19 @@ describe('reopening offline within 5 minutes', () => {
     expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
   });
 
+  it('treats the cache of another app version as empty', async () => {
+    jest.replaceProperty(appConfig.expo, 'version', `${appConfig.expo.version}-next`);
+
+    await relaunchOffline();
+
+    expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
+  });
+
   it('refreshes on reconnection without a tap', async () => {
     await relaunchOffline();
     fakeApi.stubResponse('GET /dashboard', { totalValue: '5000000.00' });
 
-    await reconnect();
+    await restoreConnection();
 
     expect(await screen.findByText('5000000.00')).toBeOnTheScreen();
   });
@@ -105,7 +114,7 @@ describe.each([
   it('does not open the server’s session', async () => {
     await enterPin();
 
-    await reconnect();
+    await restoreConnection();
 
     expect(await findHeading(expectedOnlineHeading)).toBeOnTheScreen();
   });
@@ -120,7 +129,7 @@ it('includes the date in the banner when the figures are not from today', async 
 });
 
 describe('the offline PIN check', () => {
-  it('takes over when the request for the PIN reaches no server', async () => {
+  it('is the fallback when the request for the PIN reaches no server', async () => {
     await relaunchApp({ afterMs: 5 * MINUTE_MS });
     setConnected(false);
 

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import appConfig from '../../app.json';
 import { api, type Dashboard, type ClientDocumentList } from '../services/api/api.generated';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 
@@ -9,6 +10,7 @@ const MAX_CACHED_DOCUMENT_COUNT = 2500;
 interface CacheEntry<Data> {
   data: Data;
   fetchedAt: number;
+  appVersion: string;
 }
 
 export interface OfflineCache {
@@ -21,6 +23,10 @@ export interface OfflineCache {
 
 const initialState: OfflineCache = { ownerId: null, hasPinHash: false, dashboard: null, documents: null };
 
+function createCacheEntry<Data>(data: Data, fetchedAt: number): CacheEntry<Data> {
+  return { data, fetchedAt, appVersion: appConfig.expo.version };
+}
+
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
@@ -32,6 +38,11 @@ export const offlineCacheSlice = createSlice({
     pinHashInvalidated(cache) {
       cache.hasPinHash = false;
     },
+    /** Another version's data may lack a field, and a screen that fails to render never refetches it. */
+    cacheRestored(cache) {
+      if (cache.dashboard?.appVersion !== appConfig.expo.version) cache.dashboard = null;
+      if (cache.documents?.appVersion !== appConfig.expo.version) cache.documents = null;
+    },
   },
   extraReducers: (builder) => {
     builder
@@ -40,13 +51,13 @@ export const offlineCacheSlice = createSlice({
       )
       .addCase(sessionEnded, () => initialState)
       .addMatcher(api.endpoints.getDashboard.matchFulfilled, (cache, { payload, meta }) => {
-        cache.dashboard = { data: payload, fetchedAt: meta.fulfilledTimeStamp };
+        cache.dashboard = createCacheEntry(payload, meta.fulfilledTimeStamp);
       })
       .addMatcher(api.endpoints.listDocuments.matchFulfilled, (cache, { payload, meta }) => {
         const items = payload.items.slice(0, MAX_CACHED_DOCUMENT_COUNT);
-        cache.documents = { data: { ...payload, items }, fetchedAt: meta.fulfilledTimeStamp };
+        cache.documents = createCacheEntry({ ...payload, items }, meta.fulfilledTimeStamp);
       });
   },
 });
 
-export const { pinHashInvalidated, pinHashSaved } = offlineCacheSlice.actions;
+export const { cacheRestored, pinHashInvalidated, pinHashSaved } = offlineCacheSlice.actions;

@@ -3,6 +3,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { clearPreviousInstallation } from '../services/storage/clearPreviousInstallation';
 import { enforceTimeouts } from './activityThunks';
 import { initializeConnection } from './connectionMonitor';
+import { cacheRestored } from './offlineCacheSlice';
 import type { AppStore, AppThunk } from './storeTypes';
 
 function prepareStorage(): AppThunk<Promise<void>> {
@@ -16,6 +17,7 @@ export async function restoreStore(store: AppStore): Promise<Persistor> {
 
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => {
+      store.dispatch(cacheRestored());
       store.dispatch(enforceTimeouts());
       resolve(persistor);
     });
