@@ -11,5 +11,6 @@ export function createFakeAdapters() {
     PdfView: FakePdfView,
     screenPrivacy: { enableProtection: jest.fn(() => Promise.resolve()) },
     secureStorage: createFakeSecureStorage(),
+    setNativeAppearance: jest.fn(),
   } satisfies DeviceAdapters;
 }

@@ -18,6 +18,7 @@ const adapters: DeviceAdapters = {
   // A browser has no app switcher.
   screenPrivacy: { enableProtection: () => Promise.resolve() },
   secureStorage: previewSecureStorage,
+  setNativeAppearance: () => undefined,
 };
 
 // A browser has no hardware back button, and react-native-web logs an error when react-native-modal subscribes.

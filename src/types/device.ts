@@ -1,3 +1,4 @@
+import type { Appearance } from './appearance';
 import type { DatePickerAdapter } from './datePicker';
 import type { FileAdapter } from './files';
 import type { PdfViewAdapter } from './pdfView';
@@ -15,4 +16,6 @@ export interface DeviceAdapters {
   PdfView: PdfViewAdapter;
   screenPrivacy: ScreenPrivacyAdapter;
   secureStorage: KeyValueStorage;
+  /** Themes what the system draws for the app, such as the date dialog and scroll indicators. */
+  setNativeAppearance: (appearance: Appearance) => void;
 }
