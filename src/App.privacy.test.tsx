@@ -22,7 +22,7 @@ import { createNewSession } from '../test/sessionFactories';
 
 beforeEach(openDashboard);
 
-async function idleFor(durationMs) {
+async function elapseIdleTime(durationMs) {
   shiftClock(durationMs);
   await touchScreen();
   await advanceTime(100);
@@ -39,13 +39,13 @@ async function signInAgain(userId) {
 
 describe('behind PIN entry', () => {
   it('exposes no figure to a screen reader', async () => {
-    await idleFor(5 * MINUTE_MS);
+    await elapseIdleTime(5 * MINUTE_MS);
 
     expect(screen.queryByText(TOTAL_VALUE)).toBeNull();
   });
 
   it('shows no figure', async () => {
-    await idleFor(5 * MINUTE_MS);
+    await elapseIdleTime(5 * MINUTE_MS);
 
     expect(screen.getByText(TOTAL_VALUE, { includeHiddenElements: true })).not.toBeVisible();
   });
@@ -59,7 +59,7 @@ describe('behind PIN entry', () => {
   it('keeps a half-filled form in another tab', async () => {
     await pressButton('New payment');
     await fillField('Reference', 'INV 2291');
-    await idleFor(5 * MINUTE_MS);
+    await elapseIdleTime(5 * MINUTE_MS);
 
     await enterPin();
     await pressButton('New payment');
@@ -71,7 +71,7 @@ describe('behind PIN entry', () => {
 describe('after PIN entry', () => {
   it.each(['New payment', 'Open portfolio'])('returns from "%s" to the Dashboard', async (buttonName) => {
     await pressButton(buttonName);
-    await idleFor(5 * MINUTE_MS);
+    await elapseIdleTime(5 * MINUTE_MS);
 
     await enterPin();
 
@@ -79,7 +79,7 @@ describe('after PIN entry', () => {
   });
 
   it('refreshes the figures', async () => {
-    await idleFor(5 * MINUTE_MS);
+    await elapseIdleTime(5 * MINUTE_MS);
     fakeApi.stubResponse('GET /dashboard', { totalValue: '5000000.00' });
 
     await enterPin();
@@ -90,7 +90,7 @@ describe('after PIN entry', () => {
 
 describe('after a session expires', () => {
   it('shows the next client none of the previous client’s figures', async () => {
-    await idleFor(30 * MINUTE_MS);
+    await elapseIdleTime(30 * MINUTE_MS);
 
     await signInAgain('user-2');
 
@@ -98,7 +98,7 @@ describe('after a session expires', () => {
   });
 
   it('keeps the cache for the same client', async () => {
-    await idleFor(30 * MINUTE_MS);
+    await elapseIdleTime(30 * MINUTE_MS);
 
     await signInAgain('user-1');
 

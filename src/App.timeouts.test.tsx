@@ -18,14 +18,14 @@ const KEEP_ALIVE = 'POST /auth/keep-alive';
 
 beforeEach(openDashboard);
 
-async function stayActive(minuteCount) {
+async function simulateActiveMinutes(minuteCount) {
   for (let minute = 0; minute < minuteCount; minute += 1) {
     shiftClock(MINUTE_MS);
     await touchScreen();
   }
 }
 
-async function resumeAfter(durationMs) {
+async function resumeAppAfter(durationMs) {
   await setAppState('background');
   shiftClock(durationMs);
   await setAppState('active');
@@ -38,8 +38,8 @@ describe('the idle timeout', () => {
     expect(screen.getByText('Locked after 5 minutes without activity')).toBeOnTheScreen();
   });
 
-  it('spares a client who is active for 8 minutes', async () => {
-    await stayActive(8);
+  it('does not lock a client who is active for 8 minutes', async () => {
+    await simulateActiveMinutes(8);
 
     expect(screen.getByText(TOTAL_VALUE)).toBeOnTheScreen();
   });
@@ -76,13 +76,13 @@ describe('the idle timeout', () => {
 
 describe('the absolute timeout', () => {
   it('leads to Sign-in after 30 minutes, whatever the activity', async () => {
-    await stayActive(30);
+    await simulateActiveMinutes(30);
 
     expect(screen.getByText('Your session has timed out. Please sign in again.')).toBeOnTheScreen();
   });
 
   it('warns in the last 30 seconds', async () => {
-    await stayActive(29);
+    await simulateActiveMinutes(29);
 
     await advanceTime(31_000);
 
@@ -98,7 +98,7 @@ describe('keep-alive', () => {
   });
 
   it('is sent for the first touch of a burst and once more after its last', async () => {
-    await stayActive(1);
+    await simulateActiveMinutes(1);
     await advanceTime(2000);
     await touchScreen();
     await advanceTime(2000);
@@ -120,7 +120,7 @@ describe('keep-alive', () => {
 
   it('is sent again after a failure', async () => {
     fakeApi.stubError(KEEP_ALIVE);
-    await stayActive(1);
+    await simulateActiveMinutes(1);
     fakeApi.stubResponse(KEEP_ALIVE);
 
     await advanceTime(MINUTE_MS);
@@ -130,29 +130,29 @@ describe('keep-alive', () => {
 });
 
 describe.each([
-  ['resume', resumeAfter],
+  ['resume', resumeAppAfter],
   ['launch', (afterMs) => relaunchApp({ afterMs })],
-])('on %s', (_event, returnAfter) => {
+])('on %s', (_event, reopenAppAfter) => {
   it('continues within 5 minutes of the last activity', async () => {
-    await returnAfter(4 * MINUTE_MS);
+    await reopenAppAfter(4 * MINUTE_MS);
 
     expect(await screen.findByText(TOTAL_VALUE)).toBeOnTheScreen();
   });
 
   it('asks for the PIN after 5 minutes', async () => {
-    await returnAfter(5 * MINUTE_MS);
+    await reopenAppAfter(5 * MINUTE_MS);
 
     expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   });
 
   it('asks for the PIN when the clock went backwards', async () => {
-    await returnAfter(-MINUTE_MS);
+    await reopenAppAfter(-MINUTE_MS);
 
     expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   });
 
   it('shows Sign-in after 30 minutes', async () => {
-    await returnAfter(30 * MINUTE_MS);
+    await reopenAppAfter(30 * MINUTE_MS);
 
     expect(await findHeading('Sign in')).toBeOnTheScreen();
   });

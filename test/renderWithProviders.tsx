@@ -24,7 +24,7 @@ interface RenderOptions {
   initialState?: InitialState;
 }
 
-function Hosts({ children }: { children: ReactNode }) {
+function OverlayHosts({ children }: { children: ReactNode }) {
   return (
     <HeaderBannerContext value={<OfflineBanner />}>
       <OverlayHost isCovered={useIsLocked()}>{children}</OverlayHost>
@@ -50,7 +50,7 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
     wrapper: ({ children }) => (
       <AppProviders store={store} adapters={adapters}>
         <NavigationContainer initialState={options.initialState}>
-          <Hosts>{children}</Hosts>
+          <OverlayHosts>{children}</OverlayHosts>
         </NavigationContainer>
       </AppProviders>
     ),

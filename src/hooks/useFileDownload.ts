@@ -2,10 +2,11 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import { useDevice } from '../contexts/DeviceContext';
 import type { ApiError } from '../services/api/apiError';
+import { downloadBytes } from '../services/api/downloadBytes';
 import { getErrorMessage } from '../services/api/errorMessages';
+import { useAppDispatch } from '../store/hooks';
 import type { FileType } from '../types/files';
 import { createFileName } from '../utils/fileNames';
-import { useDownload } from './useDownload';
 
 const STORAGE_ERROR_MESSAGE = 'We couldn’t save the file. Free up some space on your phone and try again.';
 
@@ -25,7 +26,7 @@ export type FileResult =
 /** Returns a function that downloads an API path to a file. Unmounting cancels it and deletes its files. */
 export function useFileDownload(): (request: FileRequest) => Promise<FileResult> {
   const { files } = useDevice();
-  const download = useDownload();
+  const dispatch = useAppDispatch();
   const unmountSignalRef = useRef<AbortSignal>(undefined);
 
   useEffect(() => {
@@ -37,7 +38,10 @@ export function useFileDownload(): (request: FileRequest) => Promise<FileResult>
   return useCallback(
     async ({ path, params, fileName, fileType, onProgress }) => {
       const signal = unmountSignalRef.current;
-      const { data, error } = await download({ url: path, params, signal, onProgress });
+      // A thunk has the session's HTTP client and, unlike a query, keeps the bytes out of the store.
+      const { data, error } = await dispatch((_dispatch, _getState, { httpClient }) =>
+        downloadBytes(httpClient, { url: path, params, signal, onProgress }),
+      );
       if (error || signal?.aborted) {
         const cause = error ?? { code: 'cancelled' };
         return { status: 'failed', code: cause.code, message: getErrorMessage(cause) };
@@ -51,6 +55,6 @@ export function useFileDownload(): (request: FileRequest) => Promise<FileResult>
         return { status: 'failed', code: 'storage_failed', message: STORAGE_ERROR_MESSAGE };
       }
     },
-    [download, files],
+    [dispatch, files],
   );
 }

@@ -35,7 +35,7 @@ it('reports progress', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
-it('outlasts the timeout while chunks keep arriving', async () => {
+it('does not time out while chunks keep arriving', async () => {
   const { data } = await downloadBytes(createSlowClient(), REQUEST);
 
   expect(data).toHaveLength(2);

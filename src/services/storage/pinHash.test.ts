@@ -41,7 +41,7 @@ it('refuses the correct PIN after 5 wrong ones', async () => {
   expect(await checkPinHash(secureStorage, PIN)).toEqual({ isCorrect: false, attemptsRemaining: 0 });
 });
 
-it('gives no verdict when the attempt cannot be stored', async () => {
+it('throws when the attempt cannot be stored', async () => {
   jest.spyOn(secureStorage, 'setItem').mockRejectedValue(new Error('storage is full'));
 
   await expect(checkPinHash(secureStorage, WRONG_PIN)).rejects.toThrow('storage is full');
