@@ -5,10 +5,13 @@ import { BackHandler } from 'react-native';
 import { App } from '../../src/App';
 import type { DeviceAdapters } from '../../src/types/device';
 import { getPreviewApiUrl } from './getPreviewApiUrl';
+import { PhoneFrame } from './PhoneFrame';
 import { previewDatePicker } from './previewDatePicker';
 import { previewFiles } from './previewFiles';
 import { PreviewPdfView } from './PreviewPdfView';
 import { previewSecureStorage } from './previewSecureStorage';
+
+const MAX_PHONE_WIDTH = 600;
 
 const apiUrl = getPreviewApiUrl();
 const adapters: DeviceAdapters = {
@@ -24,4 +27,5 @@ const adapters: DeviceAdapters = {
 // A browser has no hardware back button, and react-native-web logs an error when react-native-modal subscribes.
 BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-registerRootComponent(() => createElement(App, { apiUrl, adapters }));
+const isDesktopWindow = window.innerWidth > MAX_PHONE_WIDTH;
+registerRootComponent(isDesktopWindow ? PhoneFrame : () => createElement(App, { apiUrl, adapters }));
