@@ -14,7 +14,7 @@ export function createContractValidator(shouldValidateResponses: boolean): Reque
     // createAccessControl and createUploadParser do these two jobs.
     validateSecurity: false,
     fileUploader: false,
-    ajvFormats: ['email'],
+    ajvFormats: [],
     formats: {
       date: { type: 'string', validate: isCalendarDate },
       'date-time': { type: 'string', validate: isTimestamp },

@@ -34,7 +34,8 @@ function describeOperation(pathTemplate, method, { operationId, parameters = [],
     pathTemplate,
     method: method.toUpperCase(),
     isForStaff: Boolean(security?.[0]?.staffToken),
-    exampleJson: json?.example,
+    // Of several examples, the first is a blank form and the last is complete.
+    exampleJson: json?.examples ? Object.values(json.examples).at(-1).value : json?.example,
     inputs: [
       ...parameterInputs,
       ...(json ? listBodyInputs('json', json.schema) : []),
