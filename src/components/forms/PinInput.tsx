@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { DURATION_MS, SPACING } from '../../constants/layout';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { playHaptic } from '../../services/device/haptics';
@@ -74,6 +75,7 @@ export function PinInput({ variant, onSubmit, error, isDisabled = false }: PinIn
             variant="label"
             color={variant === 'gradient' ? 'negativeOnGradient' : 'negative'}
             align="center"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {visibleError}
           </AppText>

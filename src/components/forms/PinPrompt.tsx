@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/layout';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Gradient } from '../common/Gradient';
@@ -31,6 +33,7 @@ interface PinPromptProps {
 export function PinPrompt({ title, message, error, onSubmit, actions }: PinPromptProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
 
   return (
@@ -38,11 +41,11 @@ export function PinPrompt({ title, message, error, onSubmit, actions }: PinPromp
       <HeaderInset />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <Logo size={isShortWindow ? 44 : 56} />
+          {!isLargeText && <Logo size={isShortWindow ? 44 : 56} />}
           <AppText role="heading" variant="title" color="onGradient" align="center" style={styles.title}>
             {title}
           </AppText>
-          <AppText color="onGradientMuted" align="center">
+          <AppText color="onGradientMuted" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {message}
           </AppText>
         </View>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -36,12 +37,13 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isLargeText = useIsLargeText();
   const counter = characterLimit === undefined ? undefined : `${inputProps.value.length}/${characterLimit}`;
 
   return (
     <Field label={label} hint={hint} error={error} counter={counter}>
       <FieldBox isFocused={isFocused} hasError={error !== undefined}>
-        {icon && <Icon name={icon} color={isFocused ? 'primary' : 'textMuted'} />}
+        {icon && !isLargeText && <Icon name={icon} color={isFocused ? 'primary' : 'textMuted'} />}
         {leading}
         <AppTextInput
           accessibilityLabel={label}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import type { IconName } from '../../components/common/Icon';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Touchable } from '../../components/common/Touchable';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 
 /** The narrowest window in which the longest word of a label fits a quarter of the row. */
 const MIN_FOUR_COLUMN_WIDTH = 310;
@@ -18,14 +19,14 @@ interface QuickActionProps {
 }
 
 export function QuickAction({ label, icon, onPress, disabledReason }: QuickActionProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={disabledReason}
       disabled={disabledReason !== undefined}
       onPress={onPress}
-      style={[styles.action, width < MIN_FOUR_COLUMN_WIDTH * fontScale && styles.halfWidth]}
+      style={[styles.action, scaledWidth < MIN_FOUR_COLUMN_WIDTH && styles.halfWidth]}
     >
       <IconDisc icon={icon} size={50} />
       <AppText variant="caption" weight="medium" align="center">

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { SPACING } from '../../constants/layout';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { QuickAction } from './QuickAction';
 import { useDashboardNavigation } from './useDashboardNavigation';
 
@@ -13,12 +14,12 @@ const MIN_WIDTH_WITH_GUTTER = 360;
 export function QuickActions(): ReactElement {
   const navigation = useDashboardNavigation();
   const isOffline = useIsOffline();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const offlineReason = isOffline ? 'Needs a connection' : undefined;
 
   return (
     <View style={styles.section}>
-      <View style={[styles.actions, width < MIN_WIDTH_WITH_GUTTER * fontScale && styles.withoutGutter]}>
+      <View style={[styles.actions, scaledWidth < MIN_WIDTH_WITH_GUTTER && styles.withoutGutter]}>
         <QuickAction
           label="New payment"
           icon="paper-plane-outline"
