@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/layout';
 import { useChangeCredentialMutation } from '../../services/api/api.generated';
 import { toApiError } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
+import { isOutcomeUnknown } from '../../services/api/isOutcomeUnknown';
 import { setFormErrors } from '../../services/api/setFormErrors';
 import { PASSWORD_RULES } from '../../utils/credentialRules';
 import { Button } from '../common/Button';
@@ -24,6 +25,9 @@ const FIELD_MESSAGES = {
     unchanged: 'Choose a password that differs from your last one',
   },
 };
+
+const UNCONFIRMED_MESSAGE =
+  'We couldn’t confirm the change. If your old password stops working, use the new one.';
 
 const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
@@ -57,6 +61,8 @@ export function PasswordForm({
       onChanged?.();
     } else if (toApiError(error).code === 'incorrect_password') {
       setError('currentCredential', { message: getErrorMessage(error) }, { shouldFocus: true });
+    } else if (isOutcomeUnknown(toApiError(error))) {
+      setError('root', { message: UNCONFIRMED_MESSAGE });
     } else {
       setFormErrors(setError, error, FIELD_MESSAGES);
     }
