@@ -4,6 +4,7 @@ import { sendStaffRequest } from '../support/api';
 import { enterPin, openApp, pressButton, submitSignIn } from '../support/app';
 import {
   expectHeading,
+  getField,
   lockClient,
   NEUTRAL_MESSAGE,
   submitNewPassword,
@@ -66,6 +67,17 @@ test('check 3: an unknown user ID gets the neutral message and no e-mail', async
   await readTemporaryCredential(laterClient, 1);
   // The invitation only.
   expect(await listMail(client)).toHaveLength(1);
+});
+
+test('recovery scrolls the date of birth error into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp(page);
+  await getField(page, 'User ID').fill('a.nobody');
+  await pressButton(page, 'Forgot credentials');
+
+  await pressButton(page, 'Send temporary password');
+
+  await expect(page.getByText('Enter your date of birth')).toBeInViewport({ ratio: 1 });
 });
 
 test('a new client chooses a password and a PIN', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
@@ -26,11 +26,13 @@ import { USER_ID_FIELD_PROPS } from './userIdFieldProps';
 
 export function RecoveryScreen({ navigation, route: { params } }: AuthScreenProps<'Recovery'>): ReactElement {
   const dispatch = useAppDispatch();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [kind, setKind] = useState(params.kind);
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: yupResolver(recoverySchema),
     defaultValues: { externalId: params.externalId, dateOfBirth: '' },
   });
+  const { errors } = formState;
 
   async function sendRequest(details: Omit<RecoveryRequest, 'kind'>): Promise<void> {
     const error = await dispatch(requestRecovery({ ...details, kind }));
@@ -42,10 +44,15 @@ export function RecoveryScreen({ navigation, route: { params } }: AuthScreenProp
     if (!formState.isSubmitting) void handleSubmit(sendRequest)();
   }
 
+  /** Focusing the last field scrolls it into view, but not the error below it. */
+  function scrollToDateError(): void {
+    if (errors.dateOfBirth && !errors.externalId) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <Screen>
       <BackHeader title="Forgot credentials" onBack={navigation.goBack} />
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef} onLayout={scrollToDateError} onContentSizeChange={scrollToDateError}>
         <FormIntro
           icon="mail-outline"
           title="Recover access"
