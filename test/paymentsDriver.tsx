@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PaymentsNavigator } from '../src/navigation/PaymentsNavigator';
-import { advanceTime, enterPin } from './appDriver';
+import { advanceTime, enterPin, fillField } from './appDriver';
 import { fakeApi } from './fakeApi';
 import {
   createAvailableCash,
@@ -43,8 +43,12 @@ export async function pressControl(name, role = 'button') {
   await waitForRequests();
 }
 
-export async function enterText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+export async function blurField(label) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+}
+
+export function listErrorMessages() {
+  return screen.getAllByRole('alert').map(({ children }) => children[0]);
 }
 
 export async function openPayments(options = {}) {
@@ -63,8 +67,8 @@ export async function openFilledPaymentForm(options = {}) {
   const view = await openPaymentForm(options);
   await pressControl(/^Pay to/);
   await pressControl(/Orchard Gallery Ltd/, 'radio');
-  await enterText('Amount', '1250');
-  await enterText('Reference', 'INV 2291');
+  await fillField('Amount', '1250');
+  await fillField('Reference', 'INV 2291');
   return view;
 }
 

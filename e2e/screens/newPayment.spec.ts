@@ -76,7 +76,7 @@ test('payment that is refused, then unanswered', async ({ page }) => {
   await pressButton(page, 'Edit payment');
   await fillFields(page, { Amount: '1000' });
   await pressButton(page, 'Next');
-  await failRequests(page, '/payments/{*,*/submit}', 503, 'service_unavailable');
+  await failSubmission(page);
   await enterPin(page);
   await captureState(page, 'payments-review-checking', 'Checking your payment');
   await pressButton(page, 'Back');

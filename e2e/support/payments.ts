@@ -59,6 +59,8 @@ export async function openSeededPayments(page) {
 
 export async function openPaymentForm(page, client) {
   await openPayments(page, client);
+  // An empty list replaces the button that shows while it loads.
+  await expect(page.getByRole('heading', { name: /^(No payments yet|In progress)$/ })).toBeVisible();
   await pressButton(page, 'New payment');
 }
 

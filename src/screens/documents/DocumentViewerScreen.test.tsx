@@ -4,6 +4,7 @@ import { createDocument } from '../../../test/documentFactories';
 import { fakeApi } from '../../../test/fakeApi';
 import { createFakeFiles } from '../../../test/fakeFiles';
 import { renderDocumentsTab } from '../../../test/renderDocumentsTab';
+import { pressButton } from '../../../test/userActions';
 
 const FILE_ROUTE = 'GET /documents/{id}/file';
 const READ_ROUTE = 'POST /documents/{id}/read';
@@ -13,11 +14,6 @@ const FOUR_MINUTES_MS = 240_000;
 const document = createDocument({ title: 'Certificate 2025/26', readAt: null });
 
 const findPages = () => screen.findByLabelText('Document pages');
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openViewer(options) {
   const result = renderDocumentsTab([document], options);

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDocument, createDocuments } from '../../../test/documentFactories';
 import { fakeApi } from '../../../test/fakeApi';
+import { pullToRefresh } from '../../../test/pullToRefresh';
 import { renderDocumentsTab } from '../../../test/renderDocumentsTab';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { pressButton, pressControl } from '../../../test/userActions';
 import { DocumentsNavigator } from '../../navigation/DocumentsNavigator';
 
 const statement = createDocument({ title: 'Statement', readAt: null });
@@ -18,10 +19,6 @@ const certificate = createDocument({
 
 function listRowTitles() {
   return screen.queryAllByText(/^(Statement|Certificate)( \d+)?$/).map(({ props }) => props.children);
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe('states', () => {
@@ -53,7 +50,7 @@ describe('states', () => {
     await screen.findByText('We couldn’t load your documents');
     fakeApi.stubResponse('GET /documents', { items: [statement] });
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Statement')).toBeOnTheScreen();
   });
@@ -66,7 +63,7 @@ describe('states', () => {
     await screen.findByText(initialText);
     fakeApi.stubResponse('GET /documents', { items: [certificate] });
 
-    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await pullToRefresh();
 
     expect(await screen.findByText('Certificate')).toBeOnTheScreen();
   });
@@ -87,9 +84,9 @@ describe('filters', () => {
     ['Year, Any year', '2025/26'],
   ])('filters through "%s" by %s', async (chipName, optionName) => {
     renderDocumentsTab([statement, certificate]);
-    await pressControl('button', chipName);
+    await pressButton(chipName);
 
-    await pressControl('radio', optionName);
+    await pressControl(optionName, 'radio');
 
     expect(listRowTitles()).toEqual(['Certificate']);
   });
@@ -97,7 +94,7 @@ describe('filters', () => {
   it('filters by unread', async () => {
     renderDocumentsTab([statement, certificate]);
 
-    await pressControl('checkbox', 'Unread, 1');
+    await pressControl('Unread, 1', 'checkbox');
 
     expect(listRowTitles()).toEqual(['Statement']);
   });
@@ -105,14 +102,14 @@ describe('filters', () => {
   it('says when nothing is unread', async () => {
     renderDocumentsTab([certificate]);
 
-    await pressControl('checkbox', 'Unread');
+    await pressControl('Unread', 'checkbox');
 
     expect(screen.getByText('You’re up to date')).toBeOnTheScreen();
   });
 
   it('searches as the client types', async () => {
     renderDocumentsTab([statement, certificate]);
-    await pressControl('button', 'Search');
+    await pressButton('Search');
 
     fireEvent.changeText(screen.getByLabelText('Search documents'), 'cert');
 
@@ -121,11 +118,11 @@ describe('filters', () => {
 
   it('clears the filters and the search from the no-matches state', async () => {
     renderDocumentsTab([statement, certificate]);
-    await pressControl('checkbox', 'Unread, 1');
-    await pressControl('button', 'Search');
+    await pressControl('Unread, 1', 'checkbox');
+    await pressButton('Search');
     fireEvent.changeText(screen.getByLabelText('Search documents'), 'mortgage');
 
-    await pressControl('button', 'Show all documents');
+    await pressButton('Show all documents');
 
     expect(listRowTitles()).toEqual(['Statement', 'Certificate']);
   });
@@ -133,7 +130,7 @@ describe('filters', () => {
   it('shows a whole category on "See all"', async () => {
     renderDocumentsTab([...createDocuments(6), certificate]);
 
-    await pressControl('button', 'See all 6, Statements');
+    await pressButton('See all 6, Statements');
 
     expect(screen.getByText('Statement 6')).toBeOnTheScreen();
   });
@@ -164,7 +161,7 @@ describe('offline', () => {
   it('still filters the list', async () => {
     await renderOfflineList();
 
-    await pressControl('checkbox', 'Unread, 1');
+    await pressControl('Unread, 1', 'checkbox');
 
     expect(listRowTitles()).toEqual(['Statement']);
   });

@@ -4,7 +4,7 @@ import { fakeApi } from '../../../test/fakeApi';
 import { createProfile } from '../../../test/profileFactories';
 import { renderProfileTab } from '../../../test/renderProfileTab';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressControl } from '../../../test/userActions';
 import { ProfileNavigator } from '../../navigation/ProfileNavigator';
 
 describe('the client card', () => {
@@ -79,7 +79,7 @@ it('stores the chosen appearance', async () => {
   const { store } = await renderProfileTab();
   await pressButton('Appearance, System');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressControl('Dark', 'radio');
 
   expect(store.getState().preferences.appearance).toBe('dark');
 });

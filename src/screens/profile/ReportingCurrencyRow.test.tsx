@@ -1,13 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { createProfile } from '../../../test/profileFactories';
 import { renderProfileTab } from '../../../test/renderProfileTab';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressControl } from '../../../test/userActions';
 
 async function chooseCurrency(name: string) {
   await pressButton('Reporting currency, GBP');
-  await userEvent.press(screen.getByRole('radio', { name }));
+  await pressControl(name, 'radio');
 }
 
 beforeEach(() => {

@@ -22,7 +22,7 @@ export function CategoryLinkRow({
   return (
     <Touchable
       aria-label={joinLabels(label, DOCUMENT_CATEGORIES[link.category].label, unreadLabel)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <AppText variant="label" weight="semibold" color="primary">

@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../../test/appDriver';
 import { fakeApi } from '../../../../test/fakeApi';
 import { createBeneficiary } from '../../../../test/paymentFactories';
-import { enterText, openPayments, pressControl, stubFieldErrors } from '../../../../test/paymentsDriver';
+import {
+  blurField,
+  listErrorMessages,
+  openPayments,
+  pressControl,
+  stubFieldErrors,
+} from '../../../../test/paymentsDriver';
 
 async function openForm(buttonName) {
   await openPayments();
@@ -12,7 +19,7 @@ async function openForm(buttonName) {
 
 async function enterIban(iban) {
   await pressControl('International', 'tab');
-  await enterText('IBAN', iban);
+  await fillField('IBAN', iban);
 }
 
 describe('BeneficiaryFormScreen', () => {
@@ -21,7 +28,7 @@ describe('BeneficiaryFormScreen', () => {
 
     await pressControl('Save');
 
-    expect(screen.getAllByRole('alert').map(({ children }) => children[0])).toEqual([
+    expect(listErrorMessages()).toEqual([
       'Enter the name on their account',
       'Enter a 6-digit sort code',
       'Enter an 8-digit account number',
@@ -36,9 +43,9 @@ describe('BeneficiaryFormScreen', () => {
   ])('shows the pasted %s %j as %s', async (label, pastedText, expectedText, tabName) => {
     await openForm('Add beneficiary');
     await pressControl(tabName, 'tab');
-    await enterText(label, pastedText);
+    await fillField(label, pastedText);
 
-    await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+    await blurField(label);
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedText);
   });
@@ -47,7 +54,7 @@ describe('BeneficiaryFormScreen', () => {
     const beneficiary = createBeneficiary({ name: 'Atelier Morel' });
     fakeApi.stubResponse('POST /beneficiaries', beneficiary);
     await openForm('Add beneficiary');
-    await enterText('Name', 'Atelier Morel');
+    await fillField('Name', 'Atelier Morel');
     await enterIban('FR14 2004 1010 0505 0001 3M02 606');
     fakeApi.stubResponse('GET /beneficiaries', { items: [beneficiary] });
 
@@ -96,7 +103,7 @@ describe('BeneficiaryFormScreen', () => {
 
   it('asks before discarding changes', async () => {
     await openForm('Add beneficiary');
-    await enterText('Name', 'Atelier');
+    await fillField('Name', 'Atelier');
 
     await pressControl('Back');
 

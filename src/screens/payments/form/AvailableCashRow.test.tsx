@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../../../test/appDriver';
+import { advanceTime, fillField } from '../../../../test/appDriver';
 import { fakeApi } from '../../../../test/fakeApi';
 import { createAvailableCash } from '../../../../test/paymentFactories';
-import {
-  AVAILABLE_CASH_ROUTE,
-  enterText,
-  openPaymentForm,
-  pressControl,
-} from '../../../../test/paymentsDriver';
+import { AVAILABLE_CASH_ROUTE, openPaymentForm, pressControl } from '../../../../test/paymentsDriver';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -66,7 +61,7 @@ describe('the available cash on the payment form', () => {
   ])('gives the typed amount %s %i errors', async (amount, expectedCount) => {
     await openPaymentForm();
 
-    await enterText('Amount', amount);
+    await fillField('Amount', amount);
 
     expect(screen.queryAllByText('Enter £3,500.00 or less')).toHaveLength(expectedCount);
   });

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../../test/appDriver';
 import { fakeApi } from '../../../../test/fakeApi';
 import { createCashAccount, createCashAccountList } from '../../../../test/paymentFactories';
 import {
-  enterText,
+  blurField,
+  listErrorMessages,
   openFilledPaymentForm,
   openPaymentForm,
   pressControl,
@@ -11,7 +13,6 @@ import {
 } from '../../../../test/paymentsDriver';
 
 const getDraftRequestBody = () => fakeApi.getRequests('POST /payments')[0].body;
-const listErrorMessages = () => screen.getAllByRole('alert').map(({ children }) => children[0]);
 
 function stubGbpAndUsdAccounts() {
   const accounts = [createCashAccount(), createCashAccount({ id: 'account-2', currency: 'USD' })];
@@ -29,9 +30,9 @@ describe('PaymentFormScreen', () => {
 
   it('shows the amount as it was read when the field loses the focus', async () => {
     await openPaymentForm();
-    await enterText('Amount', '8000,50');
+    await fillField('Amount', '8000,50');
 
-    await act(async () => fireEvent(screen.getByLabelText('Amount'), 'blur'));
+    await blurField('Amount');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('8,000.50');
   });
@@ -48,7 +49,7 @@ describe('PaymentFormScreen', () => {
 
   it('sends a pasted reference with plain punctuation', async () => {
     await openFilledPaymentForm();
-    await enterText('Reference', '\u202aO’NEIL\u00a0INV–22\u202c ');
+    await fillField('Reference', '\u202aO’NEIL\u00a0INV–22\u202c ');
 
     await pressControl('Next');
 
@@ -58,7 +59,7 @@ describe('PaymentFormScreen', () => {
   it('sends the chosen execution date', async () => {
     await openFilledPaymentForm();
     await pressControl(/^Execution date/);
-    await enterText('Calendar', '2027-02-01');
+    await fillField('Calendar', '2027-02-01');
     await pressControl('Done');
 
     await pressControl('Next');
@@ -70,9 +71,9 @@ describe('PaymentFormScreen', () => {
     await openFilledPaymentForm();
     await pressControl(/^Pay to/);
     await pressControl(/^New beneficiary/, 'radio');
-    await enterText('Name', 'Harbour Yard');
-    await enterText('Sort code', '30-96-26');
-    await enterText('Account number', '18440275');
+    await fillField('Name', 'Harbour Yard');
+    await fillField('Sort code', '30-96-26');
+    await fillField('Account number', '18440275');
 
     await pressControl('Next');
 
@@ -90,7 +91,7 @@ describe('PaymentFormScreen', () => {
     async (amount, expectedCurrency) => {
       stubGbpAndUsdAccounts();
       await openPaymentForm();
-      await enterText('Amount', amount);
+      await fillField('Amount', amount);
       await pressControl(/^Pay from/);
 
       await pressControl(/USD/, 'radio');
