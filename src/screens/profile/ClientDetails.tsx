@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import type { Profile } from '../../services/api/api.generated';
 import { formatDate } from '../../utils/dates';
 import { ClientCardLayout } from './ClientCardLayout';
@@ -16,9 +15,7 @@ function describePreviousSignIn({ previousSignInAt, currentDate }: Profile): str
 export function ClientDetails({ profile }: { profile: Profile }): ReactElement {
   return (
     <ClientCardLayout disc={<Avatar name={profile.fullName} variant="profile" />}>
-      <AppText variant="section" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {profile.fullName}
-      </AppText>
+      <AppText variant="section">{profile.fullName}</AppText>
       <AppText variant="footnote" color="textMuted" selectable>
         Client {profile.clientNumber}
       </AppText>

@@ -1,4 +1,4 @@
-import type { Dispatch } from '@reduxjs/toolkit';
+import type { Dispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import { api, type Payment, type PaymentPage } from './api.generated';
 
@@ -17,21 +17,7 @@ function cacheReturnedPayment(_argument: unknown, { dispatch, queryFulfilled }: 
   );
 }
 
-export const {
-  useCancelPaymentMutation,
-  useCreateBeneficiaryMutation,
-  useCreatePaymentMutation,
-  useDeleteBeneficiaryMutation,
-  useGetAvailableCashQuery,
-  useGetPaymentQuery,
-  useLazyGetAvailableCashQuery,
-  useListBeneficiariesQuery,
-  useListCashAccountsQuery,
-  useListPaymentPagesInfiniteQuery,
-  useMarkPaymentNoticeSeenMutation,
-  useSubmitPaymentMutation,
-  useUpdateBeneficiaryMutation,
-} = api
+const paymentsApi = api
   .enhanceEndpoints({
     addTagTypes: ['Beneficiary', 'CashAccount', 'Payment', 'PaymentList'],
     endpoints: {
@@ -47,10 +33,7 @@ export const {
         // A refusal can mean that the form's accounts, dates or beneficiaries are out of date.
         invalidatesTags: (_payment, error) => (error ? ['CashAccount', 'Beneficiary'] : []),
       },
-      submitPayment: {
-        onQueryStarted: cacheReturnedPayment,
-        invalidatesTags: (payment) => (payment ? ['Beneficiary', 'CashAccount', 'PaymentList'] : []),
-      },
+      submitPayment: { onQueryStarted: cacheReturnedPayment },
       cancelPayment: {
         onQueryStarted: cacheReturnedPayment,
         invalidatesTags: (_payment, error) => (error ? ['Payment'] : ['CashAccount', 'PaymentList']),
@@ -76,3 +59,24 @@ export const {
       }),
     }),
   });
+
+export const {
+  useCancelPaymentMutation,
+  useCreateBeneficiaryMutation,
+  useCreatePaymentMutation,
+  useDeleteBeneficiaryMutation,
+  useGetAvailableCashQuery,
+  useGetPaymentQuery,
+  useLazyGetAvailableCashQuery,
+  useListBeneficiariesQuery,
+  useListCashAccountsQuery,
+  useListPaymentPagesInfiniteQuery,
+  useMarkPaymentNoticeSeenMutation,
+  useSubmitPaymentMutation,
+  useUpdateBeneficiaryMutation,
+} = paymentsApi;
+
+/** Dispatched by Review, not by the mutation, because a status check can also report the submission. */
+export function invalidateAfterSubmission(): UnknownAction {
+  return paymentsApi.util.invalidateTags(['Beneficiary', 'CashAccount', 'PaymentList']);
+}

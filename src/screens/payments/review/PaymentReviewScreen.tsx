@@ -2,8 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { BackHeader } from '../../../components/common/BackHeader';
 import { Screen } from '../../../components/common/Screen';
-import { useGetPaymentQuery } from '../../../services/api/paymentsApi';
+import { invalidateAfterSubmission, useGetPaymentQuery } from '../../../services/api/paymentsApi';
 import { playHaptic } from '../../../services/device/haptics';
+import { useAppDispatch } from '../../../store/hooks';
 import type { PaymentsScreenProps } from '../../../types/mainTabNavigation';
 import { PaymentSkeleton } from '../common/PaymentSkeleton';
 import { PaymentReview } from './PaymentReview';
@@ -13,6 +14,7 @@ export function PaymentReviewScreen({
   navigation,
   route,
 }: PaymentsScreenProps<'PaymentReview'>): ReactElement {
+  const dispatch = useAppDispatch();
   const { openForm, removeForm, openList, openResult } = useReviewNavigation({ navigation, route });
   // The form cached the draft before it opened this screen.
   const { data: payment } = useGetPaymentQuery(route.params.paymentId);
@@ -21,8 +23,9 @@ export function PaymentReviewScreen({
   useEffect(() => {
     if (!isSubmitted) return;
     playHaptic('success');
+    dispatch(invalidateAfterSubmission());
     openResult();
-  }, [isSubmitted, openResult]);
+  }, [isSubmitted, dispatch, openResult]);
 
   return (
     <Screen>
