@@ -21,8 +21,20 @@ const REASSIGNED_VALUES_SQL = `
   WHERE portfolio.id IN (SELECT id FROM rebased_portfolios UNION SELECT id FROM owner_changes)
   GROUP BY staged.line, portfolio.id, stored.currency`;
 
+/** The field of a conversion that an error quotes, for each column that an error can name. */
+const VALUE_FIELD_BY_COLUMN = {
+  base_currency: 'base_currency',
+  currency: 'currency',
+  date: 'date',
+  price_date: 'date',
+};
+
 /** `valuesSql` selects the line, portfolio, currency and conversion date of each value. */
-function createRateCheck(file: ImportFileName, column: string, valuesSql: string): RowCheck {
+function createRateCheck(
+  file: ImportFileName,
+  column: keyof typeof VALUE_FIELD_BY_COLUMN,
+  valuesSql: string,
+): RowCheck {
   const sql = `
     WITH conversions AS NOT MATERIALIZED (
       SELECT value.line, value.currency, value.date, portfolio.base_currency, client.reporting_currency
@@ -37,7 +49,7 @@ function createRateCheck(file: ImportFileName, column: string, valuesSql: string
       WHERE NOT EXISTS (SELECT FROM find_cross_rate(currency, target_currency, date))
       GROUP BY currency, date, base_currency, reporting_currency
     )
-    SELECT line, ${column.endsWith('date') ? 'date' : column}, format(
+    SELECT line, ${VALUE_FIELD_BY_COLUMN[column]}, format(
       'no exchange rate converts %s to %s on %s; load rates of that day or before in fx_rates or ecb_rates',
       currency, target_currency, date
     )

@@ -18,7 +18,7 @@ const SUPPLIED_SNAPSHOTS_SQL = `
     NOT is_repeated_zero AND stored.transaction_flows_base <> 0 AS needs_rematching,
     NOT is_repeated_zero
       AND portfolio_id IN (SELECT DISTINCT portfolio_id FROM resolved_snapshots WHERE net_flows_base <> 0)
-      AS has_final_flows
+      AS overrides_transactions
   FROM resolved_snapshots AS supplied
   LEFT JOIN valuation_snapshots AS stored USING (portfolio_id, date)
   CROSS JOIN LATERAL (
@@ -66,13 +66,14 @@ async function writeSuppliedSnapshots(transaction: Transaction): Promise<ChangeC
   });
 }
 
-async function restoreFinalFlows(transaction: Transaction): Promise<void> {
+async function restoreOverridingFlows(transaction: Transaction): Promise<void> {
   await transaction.query(`
     UPDATE valuation_snapshots AS snapshot
     SET net_flows_base = supplied.net_flows_base
     FROM recounted_flows
     JOIN supplied_snapshots AS supplied USING (portfolio_id, date)
-    WHERE snapshot.portfolio_id = supplied.portfolio_id AND snapshot.date = supplied.date AND has_final_flows`);
+    WHERE snapshot.portfolio_id = supplied.portfolio_id AND snapshot.date = supplied.date
+      AND overrides_transactions AND snapshot.net_flows_base <> supplied.net_flows_base`);
 }
 
 /** Brings the valuation history up to date, and returns the counts of the snapshots file. */
@@ -86,6 +87,6 @@ export async function writeSnapshots(
   await writeDerivedSnapshots(transaction);
   await createTemporaryTable(transaction, 'changed_histories', CHANGED_HISTORIES_SQL);
   await recountFlows(transaction);
-  await restoreFinalFlows(transaction);
+  await restoreOverridingFlows(transaction);
   return counts;
 }
