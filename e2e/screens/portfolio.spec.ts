@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '../../server/dev/seed/testLogins';
 import { openTab, pressButton, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureState';
 import { openPortfolio, signInWithPortfolio } from '../support/dashboard';
 import { getRelativeDate } from '../support/dates';
 import { failRequests, goOffline, suspendRequests } from '../support/network';
@@ -19,65 +20,60 @@ async function openSeededPortfolio(page) {
   await openPortfolio(page);
 }
 
-async function captureWithText(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `portfolio-${name}`);
-}
-
 test('holdings and maturities', async ({ page }) => {
   await openSeededPortfolio(page);
-  await captureWithText(page, 'holdings', 'Unrealised P/L');
+  await captureState(page, 'portfolio-holdings', 'Unrealised P/L');
   await pressFirstControl(page, /unrealised/);
-  await captureWithText(page, 'holding', 'Market value');
+  await captureState(page, 'portfolio-holding', 'Market value');
   await page.getByTestId('transaction-list').getByRole('button').nth(3).scrollIntoViewIfNeeded();
   await captureScreen(page, 'portfolio-holding-scrolled');
   await pressButton(page, 'Back');
   await pressButton(page, 'Search holdings');
   await page.getByRole('searchbox').fill('no such holding');
-  await captureWithText(page, 'holdings-no-matches', 'No matching holdings');
+  await captureState(page, 'portfolio-holdings-no-matches', 'No matching holdings');
   await openTab(page, 'Maturities');
-  await captureWithText(page, 'maturities', 'Maturing by year');
+  await captureState(page, 'portfolio-maturities', 'Maturing by year');
   await pressButton(page, 'Back');
   await pressButton(page, 'Maturities');
-  await captureWithText(page, 'maturities-all', 'Maturing by year');
+  await captureState(page, 'portfolio-maturities-all', 'Maturing by year');
 });
 
 test('sorting, a bond and a closed holding', async ({ page }) => {
   await openSeededPortfolio(page);
   await pressFirstControl(page, 'By asset class', 'checkbox');
   await pressFirstControl(page, /^Sort by/);
-  await captureWithText(page, 'holdings-sort-sheet', 'Largest loss');
+  await captureState(page, 'portfolio-holdings-sort-sheet', 'Largest loss');
   await pressFirstControl(page, 'Largest loss', 'radio');
-  await captureWithText(page, 'holdings-ungrouped', 'Unrealised P/L');
+  await captureState(page, 'portfolio-holdings-ungrouped', 'Unrealised P/L');
   await pressFirstControl(page, /Treasury/);
-  await captureWithText(page, 'holding-bond', 'Nominal');
+  await captureState(page, 'portfolio-holding-bond', 'Nominal');
   await pressButton(page, 'Back');
   await failRequests(page, '/portfolios/*/positions/*', 404, 'not_found');
   await pressFirstControl(page, /^Fixed deposit/);
-  await captureWithText(page, 'holding-closed', 'no longer available');
+  await captureState(page, 'portfolio-holding-closed', 'no longer available');
 });
 
 test('transactions', async ({ page }) => {
   await openSeededPortfolio(page);
   await openTab(page, 'Transactions');
-  await captureWithText(page, 'transactions', 'Dividend');
+  await captureState(page, 'portfolio-transactions', 'Dividend');
   await pressFirstControl(page, /Dividend/);
-  await captureWithText(page, 'transaction', 'Value date');
+  await captureState(page, 'portfolio-transaction', 'Value date');
   await pressButton(page, 'Close');
   await pressFirstControl(page, /^Date range/);
-  await captureWithText(page, 'transactions-dates', 'Last tax year');
+  await captureState(page, 'portfolio-transactions-dates', 'Last tax year');
   await pressFirstControl(page, 'Custom range', 'radio');
   await pressFirstControl(page, /^To,/);
   await page.getByLabel('Calendar').fill(getRelativeDate(-90));
   await pressButton(page, 'Done');
-  await captureWithText(page, 'transactions-reversed-range', 'on or after the From date');
+  await captureState(page, 'portfolio-transactions-reversed-range', 'on or after the From date');
   await pressFirstControl(page, /^From,/);
   await page.getByLabel('Calendar').fill(getRelativeDate(-500));
   await pressButton(page, 'Done');
   await pressButton(page, 'Show transactions');
   await pressButton(page, 'Search transactions');
   await page.getByRole('searchbox').fill('no such transaction');
-  await captureWithText(page, 'transactions-no-matches', 'No matching transactions');
+  await captureState(page, 'portfolio-transactions-no-matches', 'No matching transactions');
 });
 
 test('loading, error and offline', async ({ page }) => {
@@ -93,9 +89,9 @@ test('loading, error and offline', async ({ page }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'portfolio-transactions-loading');
   await openTab(page, 'Maturities');
-  await captureWithText(page, 'error', 'Retry');
+  await captureState(page, 'portfolio-error', 'Retry');
   await goOffline(page);
-  await captureWithText(page, 'offline', 'needs a connection');
+  await captureState(page, 'portfolio-offline', 'needs a connection');
 });
 
 test('hidden amounts and a failed export', async ({ page }) => {
@@ -103,10 +99,10 @@ test('hidden amounts and a failed export', async ({ page }) => {
   await signIn(page, TEST_LOGINS.established);
   await pressButton(page, 'Hide amounts');
   await openPortfolio(page);
-  await captureWithText(page, 'holdings-hidden', 'Unrealised P/L');
+  await captureState(page, 'portfolio-holdings-hidden', 'Unrealised P/L');
   await openTab(page, 'Transactions');
   await pressButton(page, 'Export as CSV');
-  await captureWithText(page, 'export-failed', 'Something went wrong');
+  await captureState(page, 'portfolio-export-failed', 'Something went wrong');
 });
 
 test('cash only', async ({ page }) => {
@@ -114,11 +110,11 @@ test('cash only', async ({ page }) => {
     cashAccounts: [{ ledger_balance: '86420.15' }, { currency: 'USD', ledger_balance: '12700' }],
   });
   await openPortfolio(page);
-  await captureWithText(page, 'holdings-cash-only', 'GBP cash account');
+  await captureState(page, 'portfolio-holdings-cash-only', 'GBP cash account');
   await openTab(page, 'Maturities');
-  await captureWithText(page, 'maturities-empty', 'No upcoming maturities');
+  await captureState(page, 'portfolio-maturities-empty', 'No upcoming maturities');
   await openTab(page, 'Transactions');
-  await captureWithText(page, 'transactions-empty', 'No transactions yet');
+  await captureState(page, 'portfolio-transactions-empty', 'No transactions yet');
 });
 
 test('long names, large amounts and a negative total', async ({ page }) => {
@@ -140,11 +136,11 @@ test('long names, large amounts and a negative total', async ({ page }) => {
     transactions: [{ type: 'withdrawal', amount: '-148000000', currency: 'CHF', description: LONG_NAME }],
   });
   await openPortfolio(page);
-  await captureWithText(page, 'extreme-holdings', 'Unrealised P/L');
+  await captureState(page, 'portfolio-extreme-holdings', 'Unrealised P/L');
   await openTab(page, 'Transactions');
-  await captureWithText(page, 'extreme-transactions', 'Withdrawal');
+  await captureState(page, 'portfolio-extreme-transactions', 'Withdrawal');
   await openTab(page, 'Maturities');
-  await captureWithText(page, 'extreme-maturities', 'Maturing by year');
+  await captureState(page, 'portfolio-extreme-maturities', 'Maturing by year');
   await pressFirstControl(page, /^European Bank/);
-  await captureWithText(page, 'extreme-holding', 'Market value');
+  await captureState(page, 'portfolio-extreme-holding', 'Market value');
 });

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     backgroundColor: colors.surface,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginTop: SPACING.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
 });

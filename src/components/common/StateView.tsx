@@ -20,8 +20,8 @@ const DEFAULTS: Record<StateKind, { icon: IconName; tone: Tone; title: string; m
     message: 'Try a different search or fewer filters.',
   },
   notFound: {
-    icon: 'archive-outline',
-    tone: 'neutral',
+    icon: 'file-tray-outline',
+    tone: 'primary',
     title: 'This is no longer available',
     message: 'Go back to see the latest.',
   },

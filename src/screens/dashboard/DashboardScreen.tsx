@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/common/Card';
@@ -10,6 +9,7 @@ import { StateView } from '../../components/common/StateView';
 import { SPACING } from '../../constants/layout';
 import { useCachedDashboard } from '../../hooks/useCachedQueries';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import type { DashboardScreenProps } from '../../types/mainTabNavigation';
 import { DashboardContent } from './DashboardContent';
 import { DashboardSkeleton } from './DashboardSkeleton';
@@ -18,16 +18,13 @@ import { getGreeting } from './getGreeting';
 export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'>): ReactElement {
   const query = useCachedDashboard();
   const { areAmountsHidden, toggleAmountVisibility } = usePreferences();
-
-  // This screen stays mounted, so its totals would otherwise be older than those of the screen just left.
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnScreenFocus(query);
 
   return (
     <HeroScreen
       overline={getGreeting(new Date())}
       title={query.data?.clientName ?? 'Welcome'}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
       actions={
         <>
           <IconButton

@@ -30,8 +30,6 @@ export function HistoryView({
   Readout,
   children,
 }: HistoryViewProps): ReactElement {
-  const hasLoadedAnyPeriod = historyQuery.data !== undefined;
-
   return (
     <QueryView
       query={historyQuery}
@@ -40,11 +38,9 @@ export function HistoryView({
       errorTitle="We couldn’t load your charts"
       renderFailure={(stateView) => (
         <>
-          {hasLoadedAnyPeriod && (
-            <View style={styles.gutter}>
-              <PeriodCard period={period} onPeriodChange={onPeriodChange} />
-            </View>
-          )}
+          <View style={styles.gutter}>
+            <PeriodCard period={period} onPeriodChange={onPeriodChange} />
+          </View>
           {stateView}
         </>
       )}

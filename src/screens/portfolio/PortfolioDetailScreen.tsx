@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Screen } from '../../components/common/Screen';
 import { Segments } from '../../components/common/Segments';
 import { useCachedDashboard } from '../../hooks/useCachedQueries';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import { useListPositionsQuery } from '../../services/api/api.generated';
 import type { DashboardScreenProps } from '../../types/mainTabNavigation';
 import { PortfolioCharts } from '../dashboard/PortfolioCharts';
@@ -34,6 +35,7 @@ export function PortfolioDetailScreen({
   const [transactionFilter, setTransactionFilter] = useState(EMPTY_TRANSACTION_FILTER);
 
   const positionsQuery = useListPositionsQuery(portfolioId);
+  useRefetchOnScreenFocus(positionsQuery);
   const positions = positionsQuery.currentData;
   const dashboard = useCachedDashboard().data;
   // The Dashboard's summary fills the header until the positions arrive.

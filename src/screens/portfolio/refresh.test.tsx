@@ -53,3 +53,14 @@ it('removes the figures of a holding that a refresh finds closed', async () => {
   await screen.findByRole('heading', { name: 'This is no longer available' });
   expect(screen.queryByText('£9,995.37')).not.toBeOnTheScreen();
 });
+
+it('drops a closed holding from the list on a return from it', async () => {
+  renderPortfolioScreen('PortfolioDetail');
+  await pressControl('button', /Microsoft/);
+  await screen.findByText('Market value');
+  fakeApi.stubResponse(POSITIONS_ROUTE, createPositionList({ items: [], cashAccounts: [] }));
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('No holdings yet')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useRefetchOnScreenFocus } from '../../../hooks/useRefetchOnScreenFocus';
 import { useListPortfolioMaturitiesQuery } from '../../../services/api/api.generated';
 import { MaturitiesView } from './MaturitiesView';
 
@@ -15,6 +16,8 @@ export function MaturitiesSegment({
   onRefreshHeader,
 }: MaturitiesSegmentProps): ReactElement {
   const query = useListPortfolioMaturitiesQuery(portfolioId);
+  useRefetchOnScreenFocus(query);
+
   return (
     <MaturitiesView
       query={query}
