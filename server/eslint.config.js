@@ -4,7 +4,7 @@ import { importX } from 'eslint-plugin-import-x';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const SHARED_DIRECTORIES = ['http', 'database', 'mail', 'jobs', 'money', 'calendar'];
+const SHARED_DIRECTORIES = ['http', 'database', 'mail', 'jobs', 'money', 'calendar', 'text'];
 
 export default defineConfig(
   globalIgnores(['dist', '**/*.generated.ts']),
