@@ -35,7 +35,7 @@ paths:
   /health:
     get:
       operationId: getHealth
-      tags: [ Operations ]
+      tags: [Operations]
       summary: Check that the server and its database answer
       description: Also answers `HEAD`.
       security: []
@@ -46,7 +46,7 @@ paths:
   /auth/sign-in:
     post:
       operationId: signIn
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: Open a session with a password or a temporary password
       description: |
         An unknown user ID gets the same replies as a known one with a wrong password.
@@ -82,14 +82,14 @@ paths:
   /auth/pin:
     post:
       operationId: submitPin
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: Set the first PIN, or verify a PIN or a temporary PIN
       description: |
         In the state `pin_setup_required` it sets the PIN, or refuses `pin` with the field error `repeated_digit`,
         `sequence` or `unchanged`. In `pin_required` and `active` it verifies the PIN; a temporary PIN leads to
         `pin_change_required`. A wrong PIN is 422 `incorrect_pin` with `attemptsRemaining`, and the fifth is 423
         `account_locked`. Any other state is 401 with that state as the code.
-      security: [ { anySession: [] } ]
+      security: [{ anySession: [] }]
       requestBody:
         required: true
         content:
@@ -103,7 +103,7 @@ paths:
   /auth/change-credential:
     post:
       operationId: changeCredential
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: Change the password or the PIN
       description: |
         An active session must send `currentCredential`. A wrong one is 422 `incorrect_password` or `incorrect_pin`
@@ -113,7 +113,7 @@ paths:
         The field errors of `newCredential` are `too_short`, `missing_letter` and `missing_digit` for a password,
         `not_six_digits`, `repeated_digit` and `sequence` for a PIN, and `unchanged` when it equals the current or
         the temporary credential.
-      security: [ { anySession: [] } ]
+      security: [{ anySession: [] }]
       requestBody:
         required: true
         content:
@@ -127,7 +127,7 @@ paths:
   /auth/recover:
     post:
       operationId: requestRecovery
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: Ask for a temporary password or PIN by e-mail
       description: |
         The reply is the same whether or not the details match. At most 3 requests per client in 24 hours send mail.
@@ -140,13 +140,16 @@ paths:
             schema: { $ref: '#/components/schemas/RecoveryRequest' }
             example: { externalId: j.whitcombe, dateOfBirth: '1971-09-14', kind: password }
       responses:
-        '202': { description: 'If the details match, a temporary credential is queued for the registered e-mail address.' }
+        '202':
+          {
+            description: 'If the details match, a temporary credential is queued for the registered e-mail address.',
+          }
         default: { $ref: '#/components/responses/Error' }
 
   /auth/keep-alive:
     post:
       operationId: keepSessionAlive
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: Report activity that made no other request
       description: Restarts the idle timeout. A session that is already idle gets 401 `pin_required`.
       responses:
@@ -156,9 +159,9 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      tags: [ Sign-in ]
+      tags: [Sign-in]
       summary: End the session
-      security: [ { anySession: [] } ]
+      security: [{ anySession: [] }]
       responses:
         '204': { description: The token no longer works. }
         default: { $ref: '#/components/responses/Error' }
@@ -166,7 +169,7 @@ paths:
   /me:
     get:
       operationId: getProfile
-      tags: [ Profile ]
+      tags: [Profile]
       summary: Get the client's name and settings, and the bank's date
       responses:
         '200': { $ref: '#/components/responses/Profile' }
@@ -175,7 +178,7 @@ paths:
   /me/settings:
     put:
       operationId: updateSettings
-      tags: [ Profile ]
+      tags: [Profile]
       summary: Change the reporting currency
       description: A currency outside `availableCurrencies` has the field error `unsupported_currency`.
       requestBody:
@@ -191,7 +194,7 @@ paths:
   /me/security-events:
     get:
       operationId: listSecurityEvents
-      tags: [ Profile ]
+      tags: [Profile]
       summary: List the client's 50 latest security events, newest first
       responses:
         '200':
@@ -200,16 +203,16 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SecurityEventList' }
               example:
-                items: [ { id: '1042', type: signed_in, occurredAt: '2027-01-08T09:41:00Z' } ]
+                items: [{ id: '1042', type: signed_in, occurredAt: '2027-01-08T09:41:00Z' }]
         default: { $ref: '#/components/responses/Error' }
 
   /admin/clients:
     get:
       operationId: searchClients
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: Find clients, in order of client number
       description: Needs the role `support`.
-      security: [ { staffToken: [ support ] } ]
+      security: [{ staffToken: [support] }]
       parameters:
         - name: search
           in: query
@@ -243,13 +246,13 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: Create a client and e-mail their invitation
       description: |
         Needs the role `support`. The invitation holds a temporary password, which staff never see. It does not hold
         the user ID: give that to the client separately. A user ID or client number in use is 409 `conflict`.
         `dateOfBirth` is `YYYY-MM-DD`.
-      security: [ { staffToken: [ support ] } ]
+      security: [{ staffToken: [support] }]
       requestBody:
         required: true
         content:
@@ -258,10 +261,18 @@ paths:
             examples:
               blank:
                 summary: Blank form
-                value: { externalId: '', clientNumber: '', fullName: '', registeredEmail: '', dateOfBirth: '' }
+                value:
+                  { externalId: '', clientNumber: '', fullName: '', registeredEmail: '', dateOfBirth: '' }
               completed:
                 summary: A new client
-                value: { externalId: j.whitcombe, clientNumber: '005130', fullName: James Whitcombe, registeredEmail: james.whitcombe@example.com, dateOfBirth: '1971-09-14' }
+                value:
+                  {
+                    externalId: j.whitcombe,
+                    clientNumber: '005130',
+                    fullName: James Whitcombe,
+                    registeredEmail: james.whitcombe@example.com,
+                    dateOfBirth: '1971-09-14',
+                  }
       responses:
         '201': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -269,23 +280,23 @@ paths:
   /admin/clients/{id}:
     get:
       operationId: getClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: View a client
       description: Needs the role `support`.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: correctClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: Correct a client's details
       description: |
         Needs the role `support`. Send only the fields to change. A new e-mail address voids the client's temporary
         credentials and queued mail, so send a new invitation to a client who has not yet signed in.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: true
         content:
@@ -305,11 +316,11 @@ paths:
   /admin/clients/{id}/unlock:
     post:
       operationId: unlockClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: Clear a lockout and both attempt counters
       description: Needs the role `support`. The password and the PIN stay as they are, and so does a suspension.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -317,13 +328,13 @@ paths:
   /admin/clients/{id}/suspend:
     post:
       operationId: suspendClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: Suspend a client's online access
       description: |
         Needs the role `support`. Revokes the client's sessions, and voids their temporary credentials and queued mail.
         Payments that they have already submitted stay in the queue.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -331,11 +342,11 @@ paths:
   /admin/clients/{id}/reactivate:
     post:
       operationId: reactivateClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: End a suspension
       description: Needs the role `support`. A lockout stays as it is.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -343,13 +354,13 @@ paths:
   /admin/clients/{id}/invite:
     post:
       operationId: inviteClient
-      tags: [ 'Staff: clients' ]
+      tags: ['Staff: clients']
       summary: E-mail a new invitation
       description: |
         Needs the role `support`. Its temporary password replaces the last one, and does not count towards the client's
         3 recovery requests. A suspended client is 409 `conflict`.
-      security: [ { staffToken: [ support ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [support] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '202': { $ref: '#/components/responses/Client' }
         default: { $ref: '#/components/responses/Error' }
@@ -357,10 +368,10 @@ paths:
   /admin/audit-events:
     get:
       operationId: searchAuditEvents
-      tags: [ 'Staff: audit trail' ]
+      tags: ['Staff: audit trail']
       summary: Search the audit trail, newest first
       description: Needs the role `support`. An event must match every filter that is given.
-      security: [ { staffToken: [ support ] } ]
+      security: [{ staffToken: [support] }]
       parameters:
         - name: clientNumber
           in: query
@@ -406,7 +417,7 @@ paths:
   /dashboard:
     get:
       operationId: getDashboard
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: Get the client's total wealth, performance, allocation and portfolios
       responses:
         '200':
@@ -431,7 +442,7 @@ paths:
                 allocation:
                   - { assetClass: equity, value: '90000.00', percent: '90.0' }
                   - { assetClass: cash, value: '10000.00', percent: '10.0' }
-                currencyHoldings: [ { currency: GBP, value: '100000.00', percent: '100.0' } ]
+                currencyHoldings: [{ currency: GBP, value: '100000.00', percent: '100.0' }]
                 portfolios:
                   - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
                     name: Global Growth
@@ -446,7 +457,7 @@ paths:
   /portfolios/{id}/positions:
     get:
       operationId: listPositions
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: List a portfolio's positions and cash accounts, with its total and allocation
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -467,7 +478,7 @@ paths:
                   value: '9995.37'
                   yearToDateReturnPercent: '1.42'
                   staleValueCount: 0
-                allocation: [ { assetClass: equity, value: '9995.37', percent: '100.0' } ]
+                allocation: [{ assetClass: equity, value: '9995.37', percent: '100.0' }]
                 items:
                   - instrumentId: 8a6e0f34-2c1b-4d59-b7e8-51f3a9c4d602
                     name: Microsoft
@@ -490,7 +501,7 @@ paths:
   /portfolios/{id}/positions/{instrumentId}:
     get:
       operationId: getPosition
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: Get one position with its instrument's facts and the exchange rate used
       description: '`listTransactions` with `instrumentId` gives its transactions.'
       parameters:
@@ -534,7 +545,7 @@ paths:
   /portfolios/{id}/maturities:
     get:
       operationId: listPortfolioMaturities
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: List a portfolio's positions that mature today or later
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -545,7 +556,7 @@ paths:
   /maturities:
     get:
       operationId: listMaturities
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: List the positions of all portfolios that mature today or later
       responses:
         '200': { $ref: '#/components/responses/Maturities' }
@@ -554,7 +565,7 @@ paths:
   /portfolios/{id}/transactions:
     get:
       operationId: listTransactions
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: List a portfolio's transactions
       description: Cancelled transactions are left out. `from` after `to` gives 422, with the code `before_from` on `to`.
       parameters:
@@ -592,7 +603,7 @@ paths:
   /portfolios/{id}/transactions/export:
     get:
       operationId: exportTransactions
-      tags: [ Portfolios ]
+      tags: [Portfolios]
       summary: Download the filtered transactions as a CSV file
       description: Takes the filters of `listTransactions`. Text that a spreadsheet would run as a formula is prefixed with `'`.
       parameters:
@@ -616,7 +627,7 @@ paths:
   /portfolios/{id}/snapshots:
     get:
       operationId: getPortfolioHistory
-      tags: [ Performance ]
+      tags: [Performance]
       summary: Get a portfolio's values and returns over a period
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -628,7 +639,7 @@ paths:
   /snapshots:
     get:
       operationId: getCombinedHistory
-      tags: [ Performance ]
+      tags: [Performance]
       summary: Get the values and returns of all portfolios together, closed ones included
       parameters:
         - $ref: '#/components/parameters/HistoryPeriodFilter'
@@ -639,7 +650,7 @@ paths:
   /cash-accounts:
     get:
       operationId: listCashAccounts
-      tags: [ Payments ]
+      tags: [Payments]
       summary: List the open cash accounts, and the dates on which a payment can execute
       responses:
         '200':
@@ -654,7 +665,7 @@ paths:
                     currency: GBP
                     accountEnding: '4417'
                     availableCash: '86420.15'
-                    paymentCurrencies: [ GBP, EUR, USD ]
+                    paymentCurrencies: [GBP, EUR, USD]
                 earliestExecutionDate: '2027-01-08'
                 latestExecutionDate: '2027-04-08'
         default: { $ref: '#/components/responses/Error' }
@@ -662,11 +673,11 @@ paths:
   /cash-accounts/{id}/available:
     get:
       operationId: getAvailableCash
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Get an account's available cash and how it is made up
       description: The app polls this operation, so it does not extend the session.
       x-session-activity: false
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200':
           description: '`availableCash` = `ledgerBalance` − `reservedAmount` − `openPaymentsAmount`.'
@@ -684,7 +695,7 @@ paths:
   /beneficiaries:
     get:
       operationId: listBeneficiaries
-      tags: [ Payments ]
+      tags: [Payments]
       summary: List the saved beneficiaries
       responses:
         '200':
@@ -694,11 +705,18 @@ paths:
               schema: { $ref: '#/components/schemas/BeneficiaryList' }
               example:
                 items:
-                  - { id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f, name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+                  - {
+                      id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f,
+                      name: Orchard Gallery Ltd,
+                      sortCode: '401276',
+                      accountNumber: '31926819',
+                      iban: null,
+                      bic: null,
+                    }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createBeneficiary
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Save a beneficiary
       description: Repeating the request returns the beneficiary that the first request saved.
       requestBody:
@@ -714,10 +732,10 @@ paths:
   /beneficiaries/{id}:
     put:
       operationId: updateBeneficiary
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Replace a beneficiary's details
       description: Existing payments keep their own copy. Details equal to another beneficiary's give `name` the code `duplicate`.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: true
         content:
@@ -729,10 +747,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteBeneficiary
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Delete a beneficiary
       description: Existing payments keep their own copy of its details.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '204': { description: The beneficiary is deleted. }
         default: { $ref: '#/components/responses/Error' }
@@ -740,9 +758,9 @@ paths:
   /payments:
     get:
       operationId: listPayments
-      tags: [ Payments ]
+      tags: [Payments]
       summary: List the client's payments
-      parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
+      parameters: [{ $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' }]
       responses:
         '200':
           description: Open payments, then completed ones, each by execution date, latest first. Drafts are not listed.
@@ -763,7 +781,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createPayment
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Create a draft payment
       description: A draft holds no cash, is not listed and expires after 30 minutes.
       requestBody:
@@ -785,11 +803,11 @@ paths:
   /payments/{id}:
     get:
       operationId: getPayment
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Get a payment or a draft
       description: The app polls this operation, so it does not extend the session.
       x-session-activity: false
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Payment' }
         default: { $ref: '#/components/responses/Error' }
@@ -797,12 +815,12 @@ paths:
   /payments/{id}/submit:
     post:
       operationId: submitPayment
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Submit a draft with the PIN
       description: |
         Validates the draft again, with the field error codes of `PaymentInput`. An account that has closed or changed
         owner gives `cashAccountId` the code `account_unavailable`. Repeating the request returns the same payment.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: true
         content:
@@ -816,10 +834,10 @@ paths:
   /payments/{id}/cancel:
     post:
       operationId: cancelPayment
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Cancel a submitted payment before its execution date
       description: Repeating the request returns the cancelled payment.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/Payment' }
         default: { $ref: '#/components/responses/Error' }
@@ -827,10 +845,10 @@ paths:
   /payments/{id}/confirmation:
     get:
       operationId: getPaymentConfirmation
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Download the confirmation of an executed payment
       description: A payment in any other status gives `conflict`.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200':
           description: A one-page PDF.
@@ -842,7 +860,7 @@ paths:
   /me/payment-notice-seen:
     post:
       operationId: markPaymentNoticeSeen
-      tags: [ Payments ]
+      tags: [Payments]
       summary: Record that the client dismissed a payment notice
       requestBody:
         required: true
@@ -857,17 +875,17 @@ paths:
   /admin/payments:
     get:
       operationId: listPaymentQueue
-      tags: [ 'Staff: payments' ]
+      tags: ['Staff: payments']
       summary: List payments by due date
       description: Needs the role `approver`.
-      security: [ { staffToken: [ approver ] } ]
+      security: [{ staffToken: [approver] }]
       parameters:
         - name: status
           in: query
           description: '`submitted` lists the payments that are not due yet.'
           schema:
             type: string
-            enum: [ submitted, pending_approval, executed, rejected, cancelled ]
+            enum: [submitted, pending_approval, executed, rejected, cancelled]
             default: pending_approval
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
@@ -881,11 +899,18 @@ paths:
                 items:
                   - id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
                     status: pending_approval
-                    flags: [ first_payment ]
+                    flags: [first_payment]
                     clientNumber: '004217'
                     clientName: Eleanor Hartley
                     debitAccount: { accountId: A-1001-GBP, ibanOrAccount: '20004417' }
-                    beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+                    beneficiary:
+                      {
+                        name: Orchard Gallery Ltd,
+                        sortCode: '401276',
+                        accountNumber: '31926819',
+                        iban: null,
+                        bic: null,
+                      }
                     amount: '12500.00'
                     currency: GBP
                     debitAmount: '12500.00'
@@ -896,19 +921,29 @@ paths:
                     bookedAt: null
                     rejectReason: null
                     history:
-                      - { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z', actorType: client, staffName: null }
-                      - { status: pending_approval, occurredAt: '2027-01-11T00:00:00.000Z', actorType: system, staffName: null }
+                      - {
+                          status: submitted,
+                          occurredAt: '2027-01-08T09:41:00.000Z',
+                          actorType: client,
+                          staffName: null,
+                        }
+                      - {
+                          status: pending_approval,
+                          occurredAt: '2027-01-11T00:00:00.000Z',
+                          actorType: system,
+                          staffName: null,
+                        }
                 nextCursor: null
         default: { $ref: '#/components/responses/Error' }
 
   /admin/payments/{id}:
     get:
       operationId: getStaffPayment
-      tags: [ 'Staff: payments' ]
+      tags: ['Staff: payments']
       summary: Get a payment with its flags and history
       description: Needs the role `approver`.
-      security: [ { staffToken: [ approver ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [approver] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200': { $ref: '#/components/responses/StaffPayment' }
         default: { $ref: '#/components/responses/Error' }
@@ -916,7 +951,7 @@ paths:
   /admin/payments/{id}/execute:
     post:
       operationId: executePayment
-      tags: [ 'Staff: payments' ]
+      tags: ['Staff: payments']
       summary: Record that a pending payment was booked in the booking system
       description: |
         Needs the role `approver`. It cannot be undone. Send `{}` for a payment that you have just booked, and `bookedAt`
@@ -924,8 +959,8 @@ paths:
 
         The same member of staff may repeat the same request. Anyone else, or other values, get `invalid_transition`,
         because the payment may have been booked twice.
-      security: [ { staffToken: [ approver ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [approver] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: false
         content:
@@ -948,11 +983,11 @@ paths:
   /admin/payments/{id}/reject:
     post:
       operationId: rejectPayment
-      tags: [ 'Staff: payments' ]
+      tags: ['Staff: payments']
       summary: Reject a pending payment
       description: Needs the role `approver`. It cannot be undone, and the client reads `reason`. The same member of staff may repeat the same request.
-      security: [ { staffToken: [ approver ] } ]
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      security: [{ staffToken: [approver] }]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: true
         content:
@@ -972,10 +1007,10 @@ paths:
   /admin/payment-notices:
     post:
       operationId: publishPaymentNotice
-      tags: [ 'Staff: payments' ]
+      tags: ['Staff: payments']
       summary: Publish a new version of the payment notice
       description: Needs the role `publisher`. Text equal to the latest version's returns that version.
-      security: [ { staffToken: [ publisher ] } ]
+      security: [{ staffToken: [publisher] }]
       requestBody:
         required: true
         content:
@@ -984,12 +1019,13 @@ paths:
             examples:
               blank:
                 summary: Blank form
-                value: { title: '', highlights: [ { icon: '', title: '', description: '' } ] }
+                value: { title: '', highlights: [{ icon: '', title: '', description: '' }] }
               completed:
                 summary: A notice with one highlight
                 value:
                   title: Payments have been updated
-                  highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
+                  highlights:
+                    [{ icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away }]
       responses:
         '201':
           description: Each client sees it once, on opening Payments.
@@ -999,13 +1035,14 @@ paths:
               example:
                 version: 2
                 title: Payments have been updated
-                highlights: [ { icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away } ]
+                highlights:
+                  [{ icon: calendar, title: Schedule ahead, description: Choose a date up to 90 days away }]
         default: { $ref: '#/components/responses/Error' }
 
   /documents:
     get:
       operationId: listDocuments
-      tags: [ Documents ]
+      tags: [Documents]
       summary: List the client's documents, newest first
       description: The list is not paged, so that the app can filter and search it offline.
       responses:
@@ -1030,7 +1067,7 @@ paths:
   /documents/{id}/file:
     get:
       operationId: downloadDocument
-      tags: [ Documents ]
+      tags: [Documents]
       summary: Download a document's PDF
       description: Records the download, and does not mark the document read.
       parameters:
@@ -1046,7 +1083,7 @@ paths:
   /documents/{id}/read:
     post:
       operationId: markDocumentRead
-      tags: [ Documents ]
+      tags: [Documents]
       summary: Record that the client opened a document
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1057,7 +1094,7 @@ paths:
   /admin/documents:
     post:
       operationId: publishDocument
-      tags: [ 'Staff: documents' ]
+      tags: ['Staff: documents']
       summary: Publish a PDF to a client
       description: |
         Needs the role `publisher`. The file must be a complete PDF of at most 20 MB.
@@ -1067,14 +1104,22 @@ paths:
 
         Field error codes: `unknown_client`, `unknown_portfolio`, `future_date`, `empty_file`, `not_pdf`,
         `truncated_pdf`.
-      security: [ { staffToken: [ publisher ] } ]
+      security: [{ staffToken: [publisher] }]
       x-max-upload-bytes: 20971520
       requestBody:
         required: true
         content:
           multipart/form-data:
             schema: { $ref: '#/components/schemas/DocumentUpload' }
-            example: { clientNumber: '004217', category: statement, title: December 2026 statement, issueDate: '2027-01-04', portfolioId: P-1001, file: statement.pdf }
+            example:
+              {
+                clientNumber: '004217',
+                category: statement,
+                title: December 2026 statement,
+                issueDate: '2027-01-04',
+                portfolioId: P-1001,
+                file: statement.pdf,
+              }
       responses:
         '200':
           description: The client already has this file. The reply is the existing document.
@@ -1089,10 +1134,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listStaffDocuments
-      tags: [ 'Staff: documents' ]
+      tags: ['Staff: documents']
       summary: List documents, most recently published first
       description: Needs the role `publisher`.
-      security: [ { staffToken: [ publisher ] } ]
+      security: [{ staffToken: [publisher] }]
       parameters:
         - name: clientNumber
           in: query
@@ -1136,12 +1181,12 @@ paths:
   /admin/documents/{id}/withdraw:
     post:
       operationId: withdrawDocument
-      tags: [ 'Staff: documents' ]
+      tags: ['Staff: documents']
       summary: Withdraw a document from its client
       description: |
         Needs the role `publisher`. The client can no longer list or download the document. `wasDownloaded`
         says whether they already have a copy. Repeating the call changes nothing.
-      security: [ { staffToken: [ publisher ] } ]
+      security: [{ staffToken: [publisher] }]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1155,7 +1200,7 @@ paths:
   /admin/imports:
     post:
       operationId: createImport
-      tags: [ 'Staff: imports' ]
+      tags: ['Staff: imports']
       summary: Import booking files
       description: |
         Needs the role `importer`. Send one or more UTF-8 CSV files, 250 MB at most in total. All of them are
@@ -1163,7 +1208,7 @@ paths:
 
         A refusal is 422 `import_rejected`, with the first 100 `rowErrors` and their total in `rowErrorCount`.
         A `businessDate` or `extractedAt` in the future is 422 `validation_failed` with the field code `in_future`.
-      security: [ { staffToken: [ importer ] } ]
+      security: [{ staffToken: [importer] }]
       x-max-upload-bytes: 250000000
       requestBody:
         required: true
@@ -1189,7 +1234,14 @@ paths:
                 staffName: Priya Shah
                 isForced: false
                 files:
-                  - { file: positions, rowCount: 61, addedCount: 1, changedCount: 59, removedCount: 1, ignoredColumns: [ desk ] }
+                  - {
+                      file: positions,
+                      rowCount: 61,
+                      addedCount: 1,
+                      changedCount: 59,
+                      removedCount: 1,
+                      ignoredColumns: [desk],
+                    }
                 largestMoves:
                   - portfolioId: P-1001
                     name: Global Growth
@@ -1203,10 +1255,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: listImports
-      tags: [ 'Staff: imports' ]
+      tags: ['Staff: imports']
       summary: List past imports, newest first
       description: Needs the role `importer`. Dry runs and rejected imports are listed too.
-      security: [ { staffToken: [ importer ] } ]
+      security: [{ staffToken: [importer] }]
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -1226,10 +1278,23 @@ paths:
                     staffName: Priya Shah
                     isForced: false
                     files:
-                      - { file: positions, rowCount: 61, addedCount: 0, changedCount: 0, removedCount: 0, ignoredColumns: [] }
+                      - {
+                          file: positions,
+                          rowCount: 61,
+                          addedCount: 0,
+                          changedCount: 0,
+                          removedCount: 0,
+                          ignoredColumns: [],
+                        }
                     largestMoves: []
                     rowErrors:
-                      - { file: positions, line: 14, column: price_date, value: '2027-01-08', message: price_date is after businessDate=2027-01-07 }
+                      - {
+                          file: positions,
+                          line: 14,
+                          column: price_date,
+                          value: '2027-01-08',
+                          message: price_date is after businessDate=2027-01-07,
+                        }
                     rowErrorCount: 1
                 nextCursor: null
         default: { $ref: '#/components/responses/Error' }
@@ -1302,7 +1367,7 @@ components:
           example:
             code: validation_failed
             message: reference is required
-            fieldErrors: [ { field: reference, code: required, message: reference is required } ]
+            fieldErrors: [{ field: reference, code: required, message: reference is required }]
             requestId: 5d1f0c52-7a0e-4c8b-9f43-2b6e8d9a1c07
     SessionStatus:
       description: The state of the session and the time that it has left.
@@ -1319,7 +1384,7 @@ components:
             fullName: James Whitcombe
             clientNumber: '005130'
             settings: { reportingCurrency: GBP }
-            availableCurrencies: [ GBP, CHF, EUR, USD ]
+            availableCurrencies: [GBP, CHF, EUR, USD]
             previousSignInAt: '2027-01-06T20:14:00Z'
             currentDate: '2027-01-08'
             paymentNotice: null
@@ -1360,7 +1425,7 @@ components:
                 currency: GBP
                 amountLocal: '250000.00'
                 amount: '250000.00'
-            ladder: [ { year: 2027, amount: '250000.00' } ]
+            ladder: [{ year: 2027, amount: '250000.00' }]
     History:
       description: The history.
       content:
@@ -1391,7 +1456,15 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Beneficiary' }
-          example: { id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f, name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+          example:
+            {
+              id: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f,
+              name: Orchard Gallery Ltd,
+              sortCode: '401276',
+              accountNumber: '31926819',
+              iban: null,
+              bic: null,
+            }
     Payment:
       description: The payment in its current status.
       content:
@@ -1404,7 +1477,14 @@ components:
             portfolioName: Global Growth
             accountEnding: '4417'
             beneficiaryId: 0b9e4a77-5c21-4d3e-a6f8-1d2c3b4a5e6f
-            beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+            beneficiary:
+              {
+                name: Orchard Gallery Ltd,
+                sortCode: '401276',
+                accountNumber: '31926819',
+                iban: null,
+                bic: null,
+              }
             amount: '12500.00'
             currency: GBP
             debitAmount: '12500.00'
@@ -1416,7 +1496,7 @@ components:
             cancellableUntil: '2027-01-10'
             rejectReason: null
             warnings: []
-            history: [ { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z' } ]
+            history: [{ status: submitted, occurredAt: '2027-01-08T09:41:00.000Z' }]
             createdAt: '2027-01-08T09:40:12.000Z'
             currentDate: '2027-01-08'
     StaffPayment:
@@ -1427,11 +1507,18 @@ components:
           example:
             id: 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61
             status: pending_approval
-            flags: [ first_payment ]
+            flags: [first_payment]
             clientNumber: '004217'
             clientName: Eleanor Hartley
             debitAccount: { accountId: A-1001-GBP, ibanOrAccount: '20004417' }
-            beneficiary: { name: Orchard Gallery Ltd, sortCode: '401276', accountNumber: '31926819', iban: null, bic: null }
+            beneficiary:
+              {
+                name: Orchard Gallery Ltd,
+                sortCode: '401276',
+                accountNumber: '31926819',
+                iban: null,
+                bic: null,
+              }
             amount: '12500.00'
             currency: GBP
             debitAmount: '12500.00'
@@ -1442,64 +1529,74 @@ components:
             bookedAt: null
             rejectReason: null
             history:
-              - { status: submitted, occurredAt: '2027-01-08T09:41:00.000Z', actorType: client, staffName: null }
-              - { status: pending_approval, occurredAt: '2027-01-11T00:00:00.000Z', actorType: system, staffName: null }
+              - {
+                  status: submitted,
+                  occurredAt: '2027-01-08T09:41:00.000Z',
+                  actorType: client,
+                  staffName: null,
+                }
+              - {
+                  status: pending_approval,
+                  occurredAt: '2027-01-11T00:00:00.000Z',
+                  actorType: system,
+                  staffName: null,
+                }
   schemas:
     Uuid:
       type: string
       format: uuid
-      examples: [ 3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61 ]
+      examples: [3f2b8c1e-6d4a-4e7f-9a15-c08d7b2e5f61]
 
     Decimal:
       type: string
       pattern: '^-?\d+(\.\d+)?$'
-      examples: [ '1250.00' ]
+      examples: ['1250.00']
 
     NullableDecimal:
-      type: [ string, 'null' ]
+      type: [string, 'null']
       pattern: '^-?\d+(\.\d+)?$'
-      examples: [ '1.42' ]
+      examples: ['1.42']
 
     CurrencyCode:
       type: string
       pattern: '^[A-Z]{3}$'
-      examples: [ GBP ]
+      examples: [GBP]
 
     CalendarDate:
       type: string
       format: date
-      examples: [ '2027-01-07' ]
+      examples: ['2027-01-07']
 
     NullableCalendarDate:
-      type: [ string, 'null' ]
+      type: [string, 'null']
       format: date
-      examples: [ '2027-01-07' ]
+      examples: ['2027-01-07']
 
     Timestamp:
       type: string
       format: date-time
-      examples: [ '2027-01-07T18:00:00Z' ]
+      examples: ['2027-01-07T18:00:00Z']
 
     NullableTimestamp:
-      type: [ string, 'null' ]
+      type: [string, 'null']
       format: date-time
-      examples: [ '2027-01-07T18:00:00Z' ]
+      examples: ['2027-01-07T18:00:00Z']
 
     NextCursor:
-      type: [ string, 'null' ]
+      type: [string, 'null']
       description: The `cursor` of the next page, or `null` on the last page.
 
     SessionState:
       type: string
-      enum: [ pin_setup_required, pin_required, password_change_required, pin_change_required, active ]
+      enum: [pin_setup_required, pin_required, password_change_required, pin_change_required, active]
 
     CredentialKind:
       type: string
-      enum: [ password, pin ]
+      enum: [password, pin]
 
     StaffRole:
       type: string
-      enum: [ support, importer, publisher, approver ]
+      enum: [support, importer, publisher, approver]
 
     ErrorCode:
       type: string
@@ -1546,7 +1643,7 @@ components:
     FieldError:
       type: object
       additionalProperties: false
-      required: [ field, code, message ]
+      required: [field, code, message]
       properties:
         field: { type: string, description: 'The path of the field, such as `beneficiary.iban`.' }
         code: { type: string, description: '`required`, `invalid`, or a code that the operation describes.' }
@@ -1555,21 +1652,22 @@ components:
     RowError:
       type: object
       additionalProperties: false
-      required: [ file, line, column, value, message ]
+      required: [file, line, column, value, message]
       properties:
         file: { type: string }
-        line: { type: [ integer, 'null' ] }
-        column: { type: [ string, 'null' ] }
-        value: { type: [ string, 'null' ] }
+        line: { type: [integer, 'null'] }
+        column: { type: [string, 'null'] }
+        value: { type: [string, 'null'] }
         message: { type: string }
 
     ErrorResponse:
       type: object
       additionalProperties: false
-      required: [ code, message, requestId ]
+      required: [code, message, requestId]
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
-        message: { type: string, description: A technical description. The app has its own words for each code. }
+        message:
+          { type: string, description: A technical description. The app has its own words for each code. }
         requestId: { type: string, description: Finds the request in the server log. }
         fieldErrors:
           type: array
@@ -1590,7 +1688,7 @@ components:
     SignInRequest:
       type: object
       additionalProperties: false
-      required: [ externalId, password ]
+      required: [externalId, password]
       properties:
         externalId:
           type: string
@@ -1602,36 +1700,38 @@ components:
     NewSession:
       type: object
       additionalProperties: false
-      required: [ token, userId, sessionState, expiresInSeconds, idleTimeoutSeconds ]
+      required: [token, userId, sessionState, expiresInSeconds, idleTimeoutSeconds]
       properties:
         token: { type: string, description: The bearer token of every later request. }
         userId:
           $ref: '#/components/schemas/Uuid'
           description: Identifies the client permanently, whereas staff can change `externalId`.
         sessionState: { $ref: '#/components/schemas/SessionState' }
-        expiresInSeconds: { type: integer, description: 'The time until the session ends, whatever the activity.' }
+        expiresInSeconds:
+          { type: integer, description: 'The time until the session ends, whatever the activity.' }
         idleTimeoutSeconds: { type: integer, description: The time without activity that locks the session. }
 
     SessionStatus:
       type: object
       additionalProperties: false
-      required: [ sessionState, expiresInSeconds, idleTimeoutSeconds ]
+      required: [sessionState, expiresInSeconds, idleTimeoutSeconds]
       properties:
         sessionState: { $ref: '#/components/schemas/SessionState' }
-        expiresInSeconds: { type: integer, description: 'The time until the session ends, whatever the activity.' }
+        expiresInSeconds:
+          { type: integer, description: 'The time until the session ends, whatever the activity.' }
         idleTimeoutSeconds: { type: integer, description: The time without activity that locks the session. }
 
     PinRequest:
       type: object
       additionalProperties: false
-      required: [ pin ]
+      required: [pin]
       properties:
         pin: { type: string, pattern: '^\d{6}$', maxLength: 6 }
 
     CredentialChange:
       type: object
       additionalProperties: false
-      required: [ kind, newCredential ]
+      required: [kind, newCredential]
       properties:
         kind: { $ref: '#/components/schemas/CredentialKind' }
         newCredential: { type: string, maxLength: 128 }
@@ -1640,7 +1740,7 @@ components:
     RecoveryRequest:
       type: object
       additionalProperties: false
-      required: [ externalId, dateOfBirth, kind ]
+      required: [externalId, dateOfBirth, kind]
       properties:
         externalId: { type: string, minLength: 1, maxLength: 128 }
         dateOfBirth: { $ref: '#/components/schemas/CalendarDate' }
@@ -1649,14 +1749,15 @@ components:
     Settings:
       type: object
       additionalProperties: false
-      required: [ reportingCurrency ]
+      required: [reportingCurrency]
       properties:
         reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
 
     Profile:
       type: object
       additionalProperties: false
-      required: [ fullName, clientNumber, settings, availableCurrencies, previousSignInAt, currentDate, paymentNotice ]
+      required:
+        [fullName, clientNumber, settings, availableCurrencies, previousSignInAt, currentDate, paymentNotice]
       properties:
         fullName: { type: string }
         clientNumber: { type: string }
@@ -1671,7 +1772,7 @@ components:
         currentDate: { $ref: '#/components/schemas/CalendarDate' }
         paymentNotice:
           description: The notice that the client has yet to dismiss, or `null`.
-          oneOf: [ { $ref: '#/components/schemas/PaymentNotice' }, { type: 'null' } ]
+          oneOf: [{ $ref: '#/components/schemas/PaymentNotice' }, { type: 'null' }]
 
     SecurityEventType:
       type: string
@@ -1697,7 +1798,7 @@ components:
     SecurityEvent:
       type: object
       additionalProperties: false
-      required: [ id, type, occurredAt ]
+      required: [id, type, occurredAt]
       properties:
         id: { type: string }
         type: { $ref: '#/components/schemas/SecurityEventType' }
@@ -1706,7 +1807,7 @@ components:
     SecurityEventList:
       type: object
       additionalProperties: false
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -1737,7 +1838,7 @@ components:
     NewClient:
       type: object
       additionalProperties: false
-      required: [ externalId, clientNumber, fullName, registeredEmail, dateOfBirth ]
+      required: [externalId, clientNumber, fullName, registeredEmail, dateOfBirth]
       properties:
         externalId: { $ref: '#/components/schemas/ClientExternalId' }
         clientNumber: { $ref: '#/components/schemas/ClientNumberInput' }
@@ -1759,12 +1860,27 @@ components:
     ClientStatus:
       type: string
       description: '`tempCredential` means that the client has yet to set a password, or to replace a voided credential.'
-      enum: [ active, locked, tempCredential ]
+      enum: [active, locked, tempCredential]
 
     Client:
       type: object
       additionalProperties: false
-      required: [ id, externalId, clientNumber, fullName, registeredEmail, dateOfBirth, status, failedPasswordCount, failedPinCount, suspendedAt, hasUnsentMail, lastSignInAt, createdAt ]
+      required:
+        [
+          id,
+          externalId,
+          clientNumber,
+          fullName,
+          registeredEmail,
+          dateOfBirth,
+          status,
+          failedPasswordCount,
+          failedPinCount,
+          suspendedAt,
+          hasUnsentMail,
+          lastSignInAt,
+          createdAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         externalId: { type: string }
@@ -1776,14 +1892,18 @@ components:
         failedPasswordCount: { type: integer }
         failedPinCount: { type: integer }
         suspendedAt: { $ref: '#/components/schemas/NullableTimestamp' }
-        hasUnsentMail: { type: boolean, description: The mail server has yet to accept an invitation or a temporary credential. }
+        hasUnsentMail:
+          {
+            type: boolean,
+            description: The mail server has yet to accept an invitation or a temporary credential.,
+          }
         lastSignInAt: { $ref: '#/components/schemas/NullableTimestamp' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
 
     ClientPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -1793,20 +1913,20 @@ components:
     AuditEvent:
       type: object
       additionalProperties: false
-      required: [ id, occurredAt, action, actorType, staffName, clientNumber, details ]
+      required: [id, occurredAt, action, actorType, staffName, clientNumber, details]
       properties:
         id: { type: string }
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
         action: { type: string }
-        actorType: { type: string, enum: [ client, staff, system ] }
-        staffName: { type: [ string, 'null' ] }
-        clientNumber: { type: [ string, 'null' ] }
+        actorType: { type: string, enum: [client, staff, system] }
+        staffName: { type: [string, 'null'] }
+        clientNumber: { type: [string, 'null'] }
         details: { type: object, additionalProperties: true }
 
     AuditEventPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -1815,24 +1935,24 @@ components:
 
     AssetClass:
       type: string
-      enum: [ equity, fixed_income, cash, fund, alternative, other ]
+      enum: [equity, fixed_income, cash, fund, alternative, other]
 
     Mandate:
       type: string
-      enum: [ advisory, discretionary, execution ]
+      enum: [advisory, discretionary, execution]
 
     PriceUnit:
       type: string
       description: How a price is quoted. `percent` is of the nominal amount.
-      enum: [ unit, percent, pence ]
+      enum: [unit, percent, pence]
 
     TransactionType:
       type: string
-      enum: [ buy, sell, dividend, coupon, fee, deposit, withdrawal, fx, maturity ]
+      enum: [buy, sell, dividend, coupon, fee, deposit, withdrawal, fx, maturity]
 
     HistoryPeriod:
       type: string
-      enum: [ 1M, 3M, 6M, YTD, 1Y, 3Y, MAX ]
+      enum: [1M, 3M, 6M, YTD, 1Y, 3Y, MAX]
 
     Dashboard:
       type: object
@@ -1886,7 +2006,7 @@ components:
     PerformanceSummary:
       type: object
       additionalProperties: false
-      required: [ day, monthToDate, yearToDate ]
+      required: [day, monthToDate, yearToDate]
       properties:
         day: { $ref: '#/components/schemas/PeriodPerformance' }
         monthToDate: { $ref: '#/components/schemas/PeriodPerformance' }
@@ -1895,7 +2015,7 @@ components:
     PeriodPerformance:
       type: object
       additionalProperties: false
-      required: [ valueChange, returnPercent ]
+      required: [valueChange, returnPercent]
       properties:
         valueChange:
           $ref: '#/components/schemas/NullableDecimal'
@@ -1907,7 +2027,7 @@ components:
     ValuePoint:
       type: object
       additionalProperties: false
-      required: [ date, value ]
+      required: [date, value]
       properties:
         date: { $ref: '#/components/schemas/CalendarDate' }
         value: { $ref: '#/components/schemas/Decimal' }
@@ -1915,7 +2035,7 @@ components:
     AllocationSlice:
       type: object
       additionalProperties: false
-      required: [ assetClass, value, percent ]
+      required: [assetClass, value, percent]
       properties:
         assetClass: { $ref: '#/components/schemas/AssetClass' }
         value: { $ref: '#/components/schemas/NullableDecimal' }
@@ -1926,7 +2046,7 @@ components:
     CurrencyHolding:
       type: object
       additionalProperties: false
-      required: [ currency, value, percent ]
+      required: [currency, value, percent]
       properties:
         currency: { $ref: '#/components/schemas/CurrencyCode' }
         value:
@@ -1937,7 +2057,7 @@ components:
     PortfolioSummary:
       type: object
       additionalProperties: false
-      required: [ id, name, mandate, baseCurrency, value, yearToDateReturnPercent, staleValueCount ]
+      required: [id, name, mandate, baseCurrency, value, yearToDateReturnPercent, staleValueCount]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { type: string }
@@ -1952,7 +2072,7 @@ components:
     PositionList:
       type: object
       additionalProperties: false
-      required: [ reportingCurrency, asOf, portfolio, allocation, items, cashAccounts ]
+      required: [reportingCurrency, asOf, portfolio, allocation, items, cashAccounts]
       properties:
         reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
         asOf: { $ref: '#/components/schemas/NullableTimestamp' }
@@ -1990,7 +2110,7 @@ components:
       properties:
         instrumentId: { $ref: '#/components/schemas/Uuid' }
         name: { type: string }
-        isin: { type: [ string, 'null' ] }
+        isin: { type: [string, 'null'] }
         assetClass: { $ref: '#/components/schemas/AssetClass' }
         currency: { $ref: '#/components/schemas/CurrencyCode' }
         quantity: { $ref: '#/components/schemas/Decimal' }
@@ -2010,12 +2130,13 @@ components:
           $ref: '#/components/schemas/NullableDecimal'
           description: Of the cost, or `null` when the cost is zero.
         isPriceStale: { type: boolean, description: The price is more than 3 business days old. }
-        isRateStale: { type: boolean, description: The rate is more than 3 business days older than the price. }
+        isRateStale:
+          { type: boolean, description: The rate is more than 3 business days older than the price. }
 
     CashHolding:
       type: object
       additionalProperties: false
-      required: [ id, ibanOrAccount, currency, ledgerBalance, value, weightPercent, isRateStale ]
+      required: [id, ibanOrAccount, currency, ledgerBalance, value, weightPercent, isRateStale]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         ibanOrAccount: { type: string }
@@ -2066,7 +2187,7 @@ components:
     MaturityList:
       type: object
       additionalProperties: false
-      required: [ reportingCurrency, items, ladder ]
+      required: [reportingCurrency, items, ladder]
       properties:
         reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
         items:
@@ -2110,7 +2231,7 @@ components:
     MaturityYear:
       type: object
       additionalProperties: false
-      required: [ year, amount ]
+      required: [year, amount]
       properties:
         year: { type: integer }
         amount: { $ref: '#/components/schemas/NullableDecimal' }
@@ -2118,7 +2239,7 @@ components:
     TransactionPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2147,10 +2268,10 @@ components:
         type: { $ref: '#/components/schemas/TransactionType' }
         tradeDate: { $ref: '#/components/schemas/CalendarDate' }
         valueDate: { $ref: '#/components/schemas/CalendarDate' }
-        instrumentId: { type: [ string, 'null' ], format: uuid }
-        instrumentName: { type: [ string, 'null' ] }
-        isin: { type: [ string, 'null' ] }
-        description: { type: [ string, 'null' ] }
+        instrumentId: { type: [string, 'null'], format: uuid }
+        instrumentName: { type: [string, 'null'] }
+        isin: { type: [string, 'null'] }
+        description: { type: [string, 'null'] }
         quantity: { $ref: '#/components/schemas/NullableDecimal' }
         amount:
           $ref: '#/components/schemas/Decimal'
@@ -2160,7 +2281,8 @@ components:
     ValuationHistory:
       type: object
       additionalProperties: false
-      required: [ period, reportingCurrency, returnPercent, points, monthlyReturns, yearlyReturns, changeBreakdown ]
+      required:
+        [period, reportingCurrency, returnPercent, points, monthlyReturns, yearlyReturns, changeBreakdown]
       properties:
         period: { $ref: '#/components/schemas/HistoryPeriod' }
         reportingCurrency: { $ref: '#/components/schemas/CurrencyCode' }
@@ -2190,7 +2312,7 @@ components:
     MonthlyReturn:
       type: object
       additionalProperties: false
-      required: [ month, returnPercent ]
+      required: [month, returnPercent]
       properties:
         month: { type: string, pattern: '^\d{4}-\d{2}$' }
         returnPercent: { $ref: '#/components/schemas/NullableDecimal' }
@@ -2198,7 +2320,7 @@ components:
     YearlyReturn:
       type: object
       additionalProperties: false
-      required: [ year, returnPercent ]
+      required: [year, returnPercent]
       properties:
         year: { type: integer }
         returnPercent: { $ref: '#/components/schemas/NullableDecimal' }
@@ -2207,7 +2329,8 @@ components:
       type: object
       description: '`openingValue + netFlows + income + fees + marketsAndCurrencies` is exactly `closingValue`.'
       additionalProperties: false
-      required: [ openingDate, openingValue, netFlows, income, fees, marketsAndCurrencies, closingDate, closingValue ]
+      required:
+        [openingDate, openingValue, netFlows, income, fees, marketsAndCurrencies, closingDate, closingValue]
       properties:
         openingDate: { $ref: '#/components/schemas/CalendarDate' }
         openingValue: { $ref: '#/components/schemas/Decimal' }
@@ -2227,7 +2350,7 @@ components:
     CashAccount:
       type: object
       additionalProperties: false
-      required: [ id, portfolioName, currency, accountEnding, availableCash, paymentCurrencies ]
+      required: [id, portfolioName, currency, accountEnding, availableCash, paymentCurrencies]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         portfolioName: { type: string }
@@ -2242,7 +2365,7 @@ components:
     CashAccountList:
       type: object
       additionalProperties: false
-      required: [ items, earliestExecutionDate, latestExecutionDate ]
+      required: [items, earliestExecutionDate, latestExecutionDate]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CashAccount' } }
         earliestExecutionDate: { $ref: '#/components/schemas/CalendarDate' }
@@ -2251,7 +2374,7 @@ components:
     AvailableCash:
       type: object
       additionalProperties: false
-      required: [ availableCash, currency, ledgerBalance, reservedAmount, openPaymentsAmount ]
+      required: [availableCash, currency, ledgerBalance, reservedAmount, openPaymentsAmount]
       properties:
         availableCash: { $ref: '#/components/schemas/Decimal' }
         currency: { $ref: '#/components/schemas/CurrencyCode' }
@@ -2273,47 +2396,47 @@ components:
         | `sortCode`, `accountNumber` | `required`, `invalid` (not 6 and 8 digits) |
         | `iban` | `unknown_country`, `invalid_length`, `invalid` (structure or check digits), `conflicting` (given with a sort code or account number) |
         | `bic` | `required` (for an IBAN outside SEPA), `invalid` |
-      required: [ name ]
+      required: [name]
       properties:
         name: { type: string, maxLength: 500 }
-        sortCode: { type: [ string, 'null' ], maxLength: 100 }
-        accountNumber: { type: [ string, 'null' ], maxLength: 100 }
-        iban: { type: [ string, 'null' ], maxLength: 100 }
-        bic: { type: [ string, 'null' ], maxLength: 100 }
+        sortCode: { type: [string, 'null'], maxLength: 100 }
+        accountNumber: { type: [string, 'null'], maxLength: 100 }
+        iban: { type: [string, 'null'], maxLength: 100 }
+        bic: { type: [string, 'null'], maxLength: 100 }
 
     BeneficiaryDetails:
       type: object
       additionalProperties: false
-      required: [ name, sortCode, accountNumber, iban, bic ]
+      required: [name, sortCode, accountNumber, iban, bic]
       properties:
         name: { type: string }
-        sortCode: { type: [ string, 'null' ] }
-        accountNumber: { type: [ string, 'null' ] }
-        iban: { type: [ string, 'null' ] }
-        bic: { type: [ string, 'null' ] }
+        sortCode: { type: [string, 'null'] }
+        accountNumber: { type: [string, 'null'] }
+        iban: { type: [string, 'null'] }
+        bic: { type: [string, 'null'] }
 
     Beneficiary:
       type: object
       additionalProperties: false
-      required: [ id, name, sortCode, accountNumber, iban, bic ]
+      required: [id, name, sortCode, accountNumber, iban, bic]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { type: string }
-        sortCode: { type: [ string, 'null' ] }
-        accountNumber: { type: [ string, 'null' ] }
-        iban: { type: [ string, 'null' ] }
-        bic: { type: [ string, 'null' ] }
+        sortCode: { type: [string, 'null'] }
+        accountNumber: { type: [string, 'null'] }
+        iban: { type: [string, 'null'] }
+        bic: { type: [string, 'null'] }
 
     BeneficiaryList:
       type: object
       additionalProperties: false
-      required: [ items ]
+      required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Beneficiary' } }
 
     PaymentStatus:
       type: string
-      enum: [ draft, submitted, pending_approval, executed, rejected, cancelled ]
+      enum: [draft, submitted, pending_approval, executed, rejected, cancelled]
 
     PaymentInput:
       type: object
@@ -2330,12 +2453,13 @@ components:
         | `currency` | `invalid`, `rate_unavailable` |
         | `reference` | `required`, `too_long` (over 18 characters), `invalid_characters` |
         | `executionDate` | `invalid`, `in_past`, `too_far_ahead` (over 90 days) |
-      required: [ cashAccountId, amount, currency, reference, executionDate ]
+      required: [cashAccountId, amount, currency, reference, executionDate]
       properties:
         cashAccountId: { $ref: '#/components/schemas/Uuid' }
         beneficiaryId: { $ref: '#/components/schemas/Uuid' }
         beneficiary: { $ref: '#/components/schemas/BeneficiaryInput' }
-        shouldSaveBeneficiary: { type: boolean, description: Saves `beneficiary` when the payment is submitted. }
+        shouldSaveBeneficiary:
+          { type: boolean, description: Saves `beneficiary` when the payment is submitted. }
         amount: { type: string, maxLength: 40, description: 'A decimal string, such as `8000.50`.' }
         currency: { type: string, maxLength: 40, description: An ISO 4217 code. }
         reference: { type: string, maxLength: 500, description: "Letters, digits, spaces and `/-?:().,'+&`." }
@@ -2344,7 +2468,7 @@ components:
     PaymentSubmission:
       type: object
       additionalProperties: false
-      required: [ pin ]
+      required: [pin]
       properties:
         pin: { type: string, pattern: '^\d{6}$', maxLength: 6 }
 
@@ -2353,12 +2477,12 @@ components:
       description: |
         - `first_payment`: the client has no open or executed payment to these bank details.
         - `possible_duplicate`: the client submitted the same amount to them within 24 hours.
-      enum: [ first_payment, possible_duplicate ]
+      enum: [first_payment, possible_duplicate]
 
     PaymentEvent:
       type: object
       additionalProperties: false
-      required: [ status, occurredAt ]
+      required: [status, occurredAt]
       properties:
         status: { $ref: '#/components/schemas/PaymentStatus' }
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
@@ -2366,20 +2490,50 @@ components:
     Payment:
       type: object
       additionalProperties: false
-      required: [ id, status, cashAccountId, portfolioName, accountEnding, beneficiaryId, beneficiary, amount, currency, debitAmount, debitCurrency, isDebitIndicative, exchangeRate, reference, executionDate, cancellableUntil, rejectReason, warnings, history, createdAt, currentDate ]
+      required:
+        [
+          id,
+          status,
+          cashAccountId,
+          portfolioName,
+          accountEnding,
+          beneficiaryId,
+          beneficiary,
+          amount,
+          currency,
+          debitAmount,
+          debitCurrency,
+          isDebitIndicative,
+          exchangeRate,
+          reference,
+          executionDate,
+          cancellableUntil,
+          rejectReason,
+          warnings,
+          history,
+          createdAt,
+          currentDate,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         status: { $ref: '#/components/schemas/PaymentStatus' }
         cashAccountId: { $ref: '#/components/schemas/Uuid' }
-        portfolioName: { type: [ string, 'null' ], description: '`null` once the account belongs to another client.' }
+        portfolioName:
+          { type: [string, 'null'], description: '`null` once the account belongs to another client.' }
         accountEnding: { type: string }
-        beneficiaryId: { type: [ string, 'null' ], format: uuid, description: '`null` if the beneficiary was never saved, or is deleted.' }
+        beneficiaryId:
+          {
+            type: [string, 'null'],
+            format: uuid,
+            description: '`null` if the beneficiary was never saved, or is deleted.',
+          }
         beneficiary: { $ref: '#/components/schemas/BeneficiaryDetails' }
         amount: { $ref: '#/components/schemas/Decimal' }
         currency: { $ref: '#/components/schemas/CurrencyCode' }
         debitAmount: { $ref: '#/components/schemas/Decimal' }
         debitCurrency: { $ref: '#/components/schemas/CurrencyCode' }
-        isDebitIndicative: { type: boolean, description: True for a converted debit until staff give the final one. }
+        isDebitIndicative:
+          { type: boolean, description: True for a converted debit until staff give the final one. }
         exchangeRate:
           $ref: '#/components/schemas/NullableDecimal'
           description: '`debitAmount` ÷ `amount` to five significant digits, or `null` without a conversion.'
@@ -2388,16 +2542,22 @@ components:
         cancellableUntil:
           $ref: '#/components/schemas/NullableCalendarDate'
           description: The last day on which the payment, or the draft once submitted, can be cancelled. `null` if it cannot.
-        rejectReason: { type: [ string, 'null' ] }
-        warnings: { type: array, description: Only a draft has warnings., items: { $ref: '#/components/schemas/PaymentWarning' } }
-        history: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/PaymentEvent' } }
+        rejectReason: { type: [string, 'null'] }
+        warnings:
+          {
+            type: array,
+            description: Only a draft has warnings.,
+            items: { $ref: '#/components/schemas/PaymentWarning' },
+          }
+        history:
+          { type: array, description: Oldest first., items: { $ref: '#/components/schemas/PaymentEvent' } }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         currentDate: { $ref: '#/components/schemas/CalendarDate' }
 
     PaymentSummary:
       type: object
       additionalProperties: false
-      required: [ id, status, beneficiaryName, amount, currency, reference, executionDate ]
+      required: [id, status, beneficiaryName, amount, currency, reference, executionDate]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         status: { $ref: '#/components/schemas/PaymentStatus' }
@@ -2410,7 +2570,7 @@ components:
     PaymentPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor, currentDate ]
+      required: [items, nextCursor, currentDate]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/PaymentSummary' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
@@ -2425,22 +2585,30 @@ components:
         - `insufficient_funds`: the balance does not cover this payment after the account's payments that are due before it.
         - `account_unavailable`: the debit account has closed or belongs to another client.
         - `client_suspended`: staff have suspended the client.
-      enum: [ first_payment, possible_duplicate, recent_recovery, insufficient_funds, account_unavailable, client_suspended ]
+      enum:
+        [
+          first_payment,
+          possible_duplicate,
+          recent_recovery,
+          insufficient_funds,
+          account_unavailable,
+          client_suspended,
+        ]
 
     StaffPaymentEvent:
       type: object
       additionalProperties: false
-      required: [ status, occurredAt, actorType, staffName ]
+      required: [status, occurredAt, actorType, staffName]
       properties:
         status: { $ref: '#/components/schemas/PaymentStatus' }
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
-        actorType: { type: string, enum: [ client, staff, system ] }
-        staffName: { type: [ string, 'null' ] }
+        actorType: { type: string, enum: [client, staff, system] }
+        staffName: { type: [string, 'null'] }
 
     DebitAccount:
       type: object
       additionalProperties: false
-      required: [ accountId, ibanOrAccount ]
+      required: [accountId, ibanOrAccount]
       properties:
         accountId: { type: string, description: The booking system's ID. }
         ibanOrAccount: { type: string }
@@ -2448,11 +2616,35 @@ components:
     StaffPayment:
       type: object
       additionalProperties: false
-      required: [ id, status, flags, clientNumber, clientName, debitAccount, beneficiary, amount, currency, debitAmount, debitCurrency, isDebitIndicative, reference, executionDate, bookedAt, rejectReason, history ]
+      required:
+        [
+          id,
+          status,
+          flags,
+          clientNumber,
+          clientName,
+          debitAccount,
+          beneficiary,
+          amount,
+          currency,
+          debitAmount,
+          debitCurrency,
+          isDebitIndicative,
+          reference,
+          executionDate,
+          bookedAt,
+          rejectReason,
+          history,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         status: { $ref: '#/components/schemas/PaymentStatus' }
-        flags: { type: array, description: Only an open payment has flags., items: { $ref: '#/components/schemas/PaymentFlag' } }
+        flags:
+          {
+            type: array,
+            description: Only an open payment has flags.,
+            items: { $ref: '#/components/schemas/PaymentFlag' },
+          }
         clientNumber: { type: string }
         clientName: { type: string }
         debitAccount: { $ref: '#/components/schemas/DebitAccount' }
@@ -2465,13 +2657,13 @@ components:
         reference: { type: string }
         executionDate: { $ref: '#/components/schemas/CalendarDate' }
         bookedAt: { $ref: '#/components/schemas/NullableTimestamp' }
-        rejectReason: { type: [ string, 'null' ] }
+        rejectReason: { type: [string, 'null'] }
         history: { type: array, items: { $ref: '#/components/schemas/StaffPaymentEvent' } }
 
     StaffPaymentPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/StaffPayment' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
@@ -2491,31 +2683,37 @@ components:
     PaymentRejection:
       type: object
       additionalProperties: false
-      required: [ reason ]
+      required: [reason]
       properties:
         reason: { type: string, pattern: '\S', maxLength: 300, description: The client reads this text. }
 
     PaymentNoticeHighlight:
       type: object
       additionalProperties: false
-      required: [ icon, title, description ]
+      required: [icon, title, description]
       properties:
-        icon: { type: string, enum: [ balance, people, calendar, international, security, information ] }
+        icon: { type: string, enum: [balance, people, calendar, international, security, information] }
         title: { type: string, pattern: '\S', maxLength: 60 }
         description: { type: string, pattern: '\S', maxLength: 200 }
 
     PaymentNoticeInput:
       type: object
       additionalProperties: false
-      required: [ title, highlights ]
+      required: [title, highlights]
       properties:
         title: { type: string, pattern: '\S', maxLength: 60 }
-        highlights: { type: array, minItems: 1, maxItems: 4, items: { $ref: '#/components/schemas/PaymentNoticeHighlight' } }
+        highlights:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 4,
+            items: { $ref: '#/components/schemas/PaymentNoticeHighlight' },
+          }
 
     PaymentNotice:
       type: object
       additionalProperties: false
-      required: [ version, title, highlights ]
+      required: [version, title, highlights]
       properties:
         version: { type: integer }
         title: { type: string }
@@ -2524,24 +2722,24 @@ components:
     PaymentNoticeDismissal:
       type: object
       additionalProperties: false
-      required: [ version ]
+      required: [version]
       properties:
         version: { type: integer, minimum: 1, maximum: 1000000 }
 
     DocumentCategory:
       type: string
-      enum: [ statement, advice, tax, report, other ]
+      enum: [statement, advice, tax, report, other]
 
     TaxYear:
       type: string
       description: A UK tax year, from 6 April to 5 April.
       pattern: '^\d{4}/\d{2}$'
-      examples: [ 2025/26 ]
+      examples: [2025/26]
 
     ClientDocument:
       type: object
       additionalProperties: false
-      required: [ id, category, title, issueDate, taxYear, coversTaxYear, portfolioName, sizeBytes, readAt ]
+      required: [id, category, title, issueDate, taxYear, coversTaxYear, portfolioName, sizeBytes, readAt]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         category: { $ref: '#/components/schemas/DocumentCategory' }
@@ -2551,61 +2749,86 @@ components:
           $ref: '#/components/schemas/TaxYear'
           description: The tax year that the document covers, or else the one that contains `issueDate`.
         coversTaxYear: { type: boolean, description: Whether the publisher named `taxYear`. }
-        portfolioName: { type: [ string, 'null' ] }
+        portfolioName: { type: [string, 'null'] }
         sizeBytes: { type: integer }
         readAt: { $ref: '#/components/schemas/NullableTimestamp' }
 
     ClientDocumentList:
       type: object
       additionalProperties: false
-      required: [ items ]
+      required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/ClientDocument' } }
 
     DocumentUpload:
       type: object
       additionalProperties: false
-      required: [ clientNumber, category, title, issueDate, file ]
+      required: [clientNumber, category, title, issueDate, file]
       properties:
-        clientNumber: { type: string, minLength: 1, maxLength: 64, description: 'With its leading zeros, such as `004217`.', examples: [ '' ] }
+        clientNumber:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 64,
+            description: 'With its leading zeros, such as `004217`.',
+            examples: [''],
+          }
         category: { $ref: '#/components/schemas/DocumentCategory' }
         title:
           type: string
           maxLength: 150
           description: Line breaks and repeated spaces become one space.
-          examples: [ '' ]
+          examples: ['']
         issueDate:
           $ref: '#/components/schemas/CalendarDate'
           description: Today or earlier, as `YYYY-MM-DD`.
-          examples: [ '' ]
+          examples: ['']
         portfolioId:
           type: string
           maxLength: 200
           description: The booking system's ID of one of the client's portfolios. Empty means none.
-          examples: [ '' ]
+          examples: ['']
         taxYear:
           type: string
           maxLength: 20
           description: The UK tax year that the document covers, such as `2025/26` or `2025-2026`. Empty means none.
-          examples: [ '' ]
+          examples: ['']
         republish:
           type: string
-          enum: [ 'false', 'true' ]
+          enum: ['false', 'true']
           description: Publishes a file that was withdrawn from this client.
         file: { type: string, format: binary }
 
     StaffDocument:
       type: object
       additionalProperties: false
-      required: [ id, clientNumber, portfolioId, category, title, issueDate, taxYear, fileKey, sizeBytes, publishedAt, publishedBy, wasDownloaded, firstDownloadedAt, readAt, withdrawnAt, withdrawnBy ]
+      required:
+        [
+          id,
+          clientNumber,
+          portfolioId,
+          category,
+          title,
+          issueDate,
+          taxYear,
+          fileKey,
+          sizeBytes,
+          publishedAt,
+          publishedBy,
+          wasDownloaded,
+          firstDownloadedAt,
+          readAt,
+          withdrawnAt,
+          withdrawnBy,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         clientNumber: { type: string }
-        portfolioId: { type: [ string, 'null' ], description: The booking system's ID. }
+        portfolioId: { type: [string, 'null'], description: The booking system's ID. }
         category: { $ref: '#/components/schemas/DocumentCategory' }
         title: { type: string }
         issueDate: { $ref: '#/components/schemas/CalendarDate' }
-        taxYear: { type: [ string, 'null' ], description: The tax year that the publisher named. }
+        taxYear: { type: [string, 'null'], description: The tax year that the publisher named. }
         fileKey: { type: string, description: 'The SHA-256 of the file, in hexadecimal.' }
         sizeBytes: { type: integer }
         publishedAt: { $ref: '#/components/schemas/Timestamp' }
@@ -2614,7 +2837,7 @@ components:
         firstDownloadedAt: { $ref: '#/components/schemas/NullableTimestamp' }
         readAt: { $ref: '#/components/schemas/NullableTimestamp' }
         withdrawnAt: { $ref: '#/components/schemas/NullableTimestamp' }
-        withdrawnBy: { type: [ string, 'null' ] }
+        withdrawnBy: { type: [string, 'null'] }
       examples:
         - id: 7c1e5a90-3b2d-4f68-8a47-d95e0c6b1f23
           clientNumber: '004217'
@@ -2636,35 +2859,35 @@ components:
     StaffDocumentPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/StaffDocument' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
 
     ImportFileName:
       type: string
-      enum: [ portfolios, instruments, positions, cash_accounts, transactions, snapshots, fx_rates, ecb_rates ]
+      enum: [portfolios, instruments, positions, cash_accounts, transactions, snapshots, fx_rates, ecb_rates]
 
     ImportRequest:
       type: object
       additionalProperties: false
-      required: [ businessDate, extractedAt ]
+      required: [businessDate, extractedAt]
       properties:
         businessDate:
           $ref: '#/components/schemas/CalendarDate'
           description: The day whose closing positions and balances the files hold, such as `2027-01-07`.
-          examples: [ '' ]
+          examples: ['']
         extractedAt:
           $ref: '#/components/schemas/Timestamp'
           description: When the booking system wrote the files, such as `2027-01-07T18:00:00Z`. Payments booked later are deducted from their balances.
-          examples: [ '' ]
+          examples: ['']
         dryRun:
           type: string
-          enum: [ 'false', 'true' ]
+          enum: ['false', 'true']
           description: Check the files and report, but load nothing.
         force:
           type: string
-          enum: [ 'false', 'true' ]
+          enum: ['false', 'true']
           description: Accept positions that vanish without a transaction, and changes of owner.
         portfolios:
           type: string
@@ -2702,7 +2925,7 @@ components:
     ImportFileReport:
       type: object
       additionalProperties: false
-      required: [ file, rowCount, addedCount, changedCount, removedCount, ignoredColumns ]
+      required: [file, rowCount, addedCount, changedCount, removedCount, ignoredColumns]
       properties:
         file: { $ref: '#/components/schemas/ImportFileName' }
         rowCount: { type: integer, description: 'The rows read. For `ecb_rates`, the rates read.' }
@@ -2717,7 +2940,7 @@ components:
     PortfolioMove:
       type: object
       additionalProperties: false
-      required: [ portfolioId, name, clientNumber, currency, valueBefore, valueAfter, changePercent ]
+      required: [portfolioId, name, clientNumber, currency, valueBefore, valueAfter, changePercent]
       properties:
         portfolioId: { type: string, description: The booking system's ID. }
         name: { type: string }
@@ -2730,10 +2953,23 @@ components:
     ImportReport:
       type: object
       additionalProperties: false
-      required: [ id, status, businessDate, extractedAt, finishedAt, staffName, isForced, files, largestMoves, rowErrors, rowErrorCount ]
+      required:
+        [
+          id,
+          status,
+          businessDate,
+          extractedAt,
+          finishedAt,
+          staffName,
+          isForced,
+          files,
+          largestMoves,
+          rowErrors,
+          rowErrorCount,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
-        status: { type: string, enum: [ applied, dry_run, rejected ] }
+        status: { type: string, enum: [applied, dry_run, rejected] }
         businessDate: { $ref: '#/components/schemas/CalendarDate' }
         extractedAt: { $ref: '#/components/schemas/Timestamp' }
         finishedAt: { $ref: '#/components/schemas/Timestamp' }
@@ -2755,7 +2991,7 @@ components:
     ImportPage:
       type: object
       additionalProperties: false
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array

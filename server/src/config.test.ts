@@ -35,9 +35,13 @@ it('refuses to trust every proxy', () => {
 });
 
 it('refuses a host name in TRUST_PROXY', () => {
-  expect(() => readConfig({ ...REQUIRED_SETTINGS, TRUST_PROXY: '10.0.0.0/8, proxy' })).toThrow('TRUST_PROXY is invalid');
+  expect(() => readConfig({ ...REQUIRED_SETTINGS, TRUST_PROXY: '10.0.0.0/8, proxy' })).toThrow(
+    'TRUST_PROXY is invalid',
+  );
 });
 
 it('refuses a pool whose only connection the job worker would hold', () => {
-  expect(() => readConfig({ ...REQUIRED_SETTINGS, DATABASE_POOL_SIZE: '1' })).toThrow('DATABASE_POOL_SIZE is invalid');
+  expect(() => readConfig({ ...REQUIRED_SETTINGS, DATABASE_POOL_SIZE: '1' })).toThrow(
+    'DATABASE_POOL_SIZE is invalid',
+  );
 });

@@ -5,15 +5,17 @@ import { pool } from './testDatabase.js';
 
 /** Requests a draft for £1,000, due today by default. */
 export function postPayment({ client, account }, overrides = {}) {
-  return requestAs(client).post('/payments').send({
-    cashAccountId: account.id,
-    beneficiary: UK_BENEFICIARY,
-    amount: '1000.00',
-    currency: account.currency,
-    reference: 'INV 2291',
-    executionDate: '2027-01-08',
-    ...overrides,
-  });
+  return requestAs(client)
+    .post('/payments')
+    .send({
+      cashAccountId: account.id,
+      beneficiary: UK_BENEFICIARY,
+      amount: '1000.00',
+      currency: account.currency,
+      reference: 'INV 2291',
+      executionDate: '2027-01-08',
+      ...overrides,
+    });
 }
 
 export async function createDraft(payer, overrides) {

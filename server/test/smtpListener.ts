@@ -41,5 +41,8 @@ export async function startSmtpListener(behavior = 'accept') {
     server.close();
   });
 
-  return Object.assign(listener, { url: `smtp://127.0.0.1:${server.server.address().port}`, closeConnections });
+  return Object.assign(listener, {
+    url: `smtp://127.0.0.1:${server.server.address().port}`,
+    closeConnections,
+  });
 }

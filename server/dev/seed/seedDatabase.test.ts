@@ -18,7 +18,13 @@ it.each([
   await seedDatabase(context);
 
   const { rows } = await pool.query('SELECT DISTINCT status FROM payments ORDER BY status');
-  expect(rows.map(({ status }) => status)).toEqual(['submitted', 'pending_approval', 'executed', 'rejected', 'cancelled']);
+  expect(rows.map(({ status }) => status)).toEqual([
+    'submitted',
+    'pending_approval',
+    'executed',
+    'rejected',
+    'cancelled',
+  ]);
 });
 
 it.each([
@@ -28,7 +34,9 @@ it.each([
 ])('answers the sign-in of the %s test login with %o', async (loginName, expectedBody) => {
   await seedClients(context);
 
-  const response = await api.post('/auth/sign-in').send({ externalId: TEST_LOGINS[loginName].externalId, password: TEST_PASSWORD });
+  const response = await api
+    .post('/auth/sign-in')
+    .send({ externalId: TEST_LOGINS[loginName].externalId, password: TEST_PASSWORD });
 
   expect(response.body).toMatchObject(expectedBody);
 });

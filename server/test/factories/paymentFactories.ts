@@ -13,11 +13,19 @@ export async function createPayer(accountOverrides = {}) {
 }
 
 export function createBeneficiary(client, overrides = {}) {
-  return insertRow('beneficiaries', { userId: client.id, ...UK_BENEFICIARY, createdAt: clock.now(), ...overrides });
+  return insertRow('beneficiaries', {
+    userId: client.id,
+    ...UK_BENEFICIARY,
+    createdAt: clock.now(),
+    ...overrides,
+  });
 }
 
 /** Inserts a payment without a history. It is for £1,000, submitted now and due today by default. */
-export function createPayment({ client, account }, { status = 'submitted', amount = '1000.00', ...overrides } = {}) {
+export function createPayment(
+  { client, account },
+  { status = 'submitted', amount = '1000.00', ...overrides } = {},
+) {
   return insertRow('payments', {
     userId: client.id,
     cashAccountId: account.id,

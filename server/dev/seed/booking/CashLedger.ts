@@ -70,7 +70,8 @@ export class CashLedger {
     const shortfall = (this.targetByCurrency.get(currency) ?? 0) - this.getBalance(currency);
     const amount = Math.trunc(shortfall / TRANSFER_STEP) * TRANSFER_STEP;
     if (amount > 0) this.addEntry({ date, type: 'deposit', amount, currency, description: 'Transfer in' });
-    if (amount < 0) this.addEntry({ date, type: 'withdrawal', amount, currency, description: 'Transfer out' });
+    if (amount < 0)
+      this.addEntry({ date, type: 'withdrawal', amount, currency, description: 'Transfer out' });
     return amount;
   }
 }

@@ -87,7 +87,9 @@ function createSnapshotRows({ portfolioId, baseCurrency, snapshots }: SimulatedP
 function createRateRows(portfolios: SimulatedPortfolio[]): Row[] {
   const dates = new Set(portfolios.flatMap(({ snapshots }) => snapshots.map(({ date }) => date)));
   const rates = Object.entries(PER_EUR_BY_CURRENCY).filter(([currency]) => currency !== 'EUR');
-  return [...dates].flatMap((date) => rates.map(([currency, perEur]) => ({ date, currency, per_eur: perEur })));
+  return [...dates].flatMap((date) =>
+    rates.map(([currency, perEur]) => ({ date, currency, per_eur: perEur })),
+  );
 }
 
 /** Returns the CSV text of each import file, as a booking system would export it on the last business day. */

@@ -1,7 +1,13 @@
 import type { HoldingDefinition, SeedCurrency } from './holdingDefinitions.js';
 import { createRandomSource } from './randomNumbers.js';
 
-const PREFIX_BY_CURRENCY: Record<SeedCurrency, string> = { GBP: 'GB', USD: 'US', EUR: 'XS', CHF: 'CH', JPY: 'JP' };
+const PREFIX_BY_CURRENCY: Record<SeedCurrency, string> = {
+  GBP: 'GB',
+  USD: 'US',
+  EUR: 'XS',
+  CHF: 'CH',
+  JPY: 'JP',
+};
 
 /** The Luhn check digit, with letters counted as the numbers 10 to 35. */
 function calculateCheckDigit(text: string): number {

@@ -44,7 +44,11 @@ export function defineBond(
   };
 }
 
-export function defineDeposit(nominal: number, interestRate: number, daysToMaturity: number): HoldingDefinition {
+export function defineDeposit(
+  nominal: number,
+  interestRate: number,
+  daysToMaturity: number,
+): HoldingDefinition {
   const name = `Fixed deposit ${interestRate.toFixed(2)}%`;
   return { ...defineBond(name, 'GBP', nominal, 100, interestRate, daysToMaturity), assetClass: 'cash' };
 }

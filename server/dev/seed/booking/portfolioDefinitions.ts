@@ -16,7 +16,12 @@ export interface PortfolioDefinition {
   historyMonthCount: number;
   annualFeePercent: number;
   /** The simulation keeps each account near its target balance. */
-  cashAccounts: { currency: SeedCurrency; accountNumber: string; targetBalance: number; reservedAmount?: number }[];
+  cashAccounts: {
+    currency: SeedCurrency;
+    accountNumber: string;
+    targetBalance: number;
+    reservedAmount?: number;
+  }[];
   holdings: HoldingDefinition[];
 }
 

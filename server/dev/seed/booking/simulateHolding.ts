@@ -40,7 +40,11 @@ export function getMaturityDate(holding: HoldingDefinition, today: CalendarDate)
 }
 
 /** Walks back from the holding's current quantity and price, and returns one entry for each of `dates`. */
-export function simulateHolding(holding: HoldingDefinition, dates: CalendarDate[], today: CalendarDate): HoldingDay[] {
+export function simulateHolding(
+  holding: HoldingDefinition,
+  dates: CalendarDate[],
+  today: CalendarDate,
+): HoldingDay[] {
   const random = createRandomSource(holding.name);
   const model = PRICE_MODEL_BY_ASSET_CLASS[holding.assetClass];
   const marketMoves = generateMarketMoves(dates.length);
@@ -48,7 +52,9 @@ export function simulateHolding(holding: HoldingDefinition, dates: CalendarDate[
   const incomeIntervalDays = paysInterest ? COUPON_INTERVAL_DAYS : DIVIDEND_INTERVAL_DAYS;
   const incomeRate = holding.yieldPercent / 100 / (paysInterest ? 2 : 4);
   const daysToIncome = holding.daysToMaturity ?? Math.floor(random.nextUniform() * DIVIDEND_INTERVAL_DAYS);
-  const incomePeriods = dates.map((date) => (countDaysBetween(today, date) - daysToIncome) / incomeIntervalDays);
+  const incomePeriods = dates.map(
+    (date) => (countDaysBetween(today, date) - daysToIncome) / incomeIntervalDays,
+  );
   const lotSize = holding.assetClass === 'cash' ? 0 : Number((holding.quantity / 10).toPrecision(1));
 
   let { quantity } = holding;
@@ -69,7 +75,8 @@ export function simulateHolding(holding: HoldingDefinition, dates: CalendarDate[
 
     quantity -= tradedQuantity;
     if (ageDays >= (holding.priceAgeDays ?? 0)) {
-      const move = model.marketVolatility * (marketMoves[ageDays] ?? 0) + model.ownVolatility * random.nextNormal();
+      const move =
+        model.marketVolatility * (marketMoves[ageDays] ?? 0) + model.ownVolatility * random.nextNormal();
       unitValue /= Math.exp(model.drift / BUSINESS_DAYS_PER_YEAR + move / Math.sqrt(BUSINESS_DAYS_PER_YEAR));
     }
     return day;

@@ -29,10 +29,16 @@ export interface SimulatedPortfolio extends PortfolioDefinition {
 
 function listBusinessDays(startDate: CalendarDate, today: CalendarDate): CalendarDate[] {
   const dayCount = countDaysBetween(startDate, today);
-  return Array.from({ length: dayCount }, (_value, index) => addCalendarDays(startDate, index)).filter(isBusinessDay);
+  return Array.from({ length: dayCount }, (_value, index) => addCalendarDays(startDate, index)).filter(
+    isBusinessDay,
+  );
 }
 
-function openPosition(holding: HoldingDefinition, dates: CalendarDate[], today: CalendarDate): SimulatedPosition {
+function openPosition(
+  holding: HoldingDefinition,
+  dates: CalendarDate[],
+  today: CalendarDate,
+): SimulatedPosition {
   const history = simulateHolding(holding, dates, today);
   const [firstDay] = history;
   const cost = firstDay ? firstDay.marketValue - firstDay.tradedValue : 0;
@@ -40,7 +46,12 @@ function openPosition(holding: HoldingDefinition, dates: CalendarDate[], today: 
   return { holding, priceDate, marketValue: cost, accruedInterest: 0, cost, history };
 }
 
-function applyHoldingDay(position: SimulatedPosition, day: HoldingDay, date: CalendarDate, ledger: CashLedger): void {
+function applyHoldingDay(
+  position: SimulatedPosition,
+  day: HoldingDay,
+  date: CalendarDate,
+  ledger: CashLedger,
+): void {
   const { holding } = position;
   const entry = { date, holding, currency: holding.currency };
   const trade = { ...entry, amount: -day.tradedValue, quantity: Math.abs(day.tradedQuantity) };
@@ -53,7 +64,11 @@ function applyHoldingDay(position: SimulatedPosition, day: HoldingDay, date: Cal
     position.cost *= day.marketValue / (day.marketValue - day.tradedValue);
   }
   if (day.income > 0) {
-    ledger.addEntry({ ...entry, type: holding.priceUnit === 'percent' ? 'coupon' : 'dividend', amount: day.income });
+    ledger.addEntry({
+      ...entry,
+      type: holding.priceUnit === 'percent' ? 'coupon' : 'dividend',
+      amount: day.income,
+    });
   }
   position.marketValue = day.marketValue;
   position.accruedInterest = day.accruedInterest;
@@ -75,7 +90,10 @@ export function simulatePortfolio(definition: PortfolioDefinition, today: Calend
     for (const position of positions) {
       const day = position.history[dayIndex];
       if (day) applyHoldingDay(position, day, date, ledger);
-      investedValue += ledger.convertToBase(position.marketValue + position.accruedInterest, position.holding.currency);
+      investedValue += ledger.convertToBase(
+        position.marketValue + position.accruedInterest,
+        position.holding.currency,
+      );
     }
     if (isFeeDay(date, dates[dayIndex - 1])) {
       const amount = (-(investedValue + ledger.getTotalInBase()) * definition.annualFeePercent) / 100 / 4;
