@@ -25,7 +25,9 @@ async function isDatabaseSilent(probePool: pg.Pool): Promise<boolean> {
     return false;
   } catch (error) {
     // pg gives its timeouts no code. A refusal, such as "too many connections", is an answer.
-    return error instanceof Error && !(error instanceof pg.DatabaseError) && error.message.includes('timeout');
+    return (
+      error instanceof Error && !(error instanceof pg.DatabaseError) && error.message.includes('timeout')
+    );
   }
 }
 
@@ -45,7 +47,10 @@ export async function monitorConnections(pool: pg.Pool, databaseUrl: string, log
     // A connection that opens during the probe has reached a database that answers.
     const earlierClients = [...clients];
     if (await isDatabaseSilent(probePool)) {
-      logger.error({ connectionCount: earlierClients.length }, 'database is not answering; closing its connections');
+      logger.error(
+        { connectionCount: earlierClients.length },
+        'database is not answering; closing its connections',
+      );
       for (const client of earlierClients) client.connection.stream.destroy();
     }
   }

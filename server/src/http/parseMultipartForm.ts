@@ -54,7 +54,12 @@ export function parseMultipartForm(
     const options = {
       dest: uploadDirectory,
       defParamCharset: 'utf8',
-      limits: { fileSize: maxUploadBytes, parts: MAX_PART_COUNT, fieldSize: MAX_TEXT_FIELD_BYTES, fieldNestingDepth: 0 },
+      limits: {
+        fileSize: maxUploadBytes,
+        parts: MAX_PART_COUNT,
+        fieldSize: MAX_TEXT_FIELD_BYTES,
+        fieldNestingDepth: 0,
+      },
       streamHandler: pipeWithinLimit,
     };
     multer(options).any()(request, response, (error: unknown) => {

@@ -31,7 +31,11 @@ async function dumpAndRestoreDatabase() {
   await createDatabase(restoredName);
   onTestFinished(() => Promise.all([dropDatabase(restoredName), rm(dumpDirectory, { recursive: true })]));
 
-  const env = { ...process.env, DATABASE_URL: databaseUrl, RESTORED_DATABASE_URL: getDatabaseUrl(restoredName) };
+  const env = {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    RESTORED_DATABASE_URL: getDatabaseUrl(restoredName),
+  };
   await promisify(exec)(`${DUMP_COMMAND} && ${RESTORE_COMMAND}`, { cwd: dumpDirectory, env });
   return env.RESTORED_DATABASE_URL;
 }
@@ -48,7 +52,10 @@ it('serves the same available cash from a restored database', async () => {
   const { client, account } = await createRecords();
   const server = await startServer({ DATABASE_URL: await dumpAndRestoreDatabase() });
 
-  const response = await sendRequest(server, { path: `/cash-accounts/${account.id}/available`, caller: client });
+  const response = await sendRequest(server, {
+    path: `/cash-accounts/${account.id}/available`,
+    caller: client,
+  });
 
   // £5,000 less a submitted, a queued and an executed payment of £1,000 each
   expect(response.body.availableCash).toBe('2000.00');

@@ -9,7 +9,9 @@ import { listMutations } from './requests/mutations.js';
 import { createValidRequest, sendOperationRequest } from './requests/validRequests.js';
 import { startSharedServer } from './support/serverProcess.js';
 
-const PAGED_OPERATIONS = CONTRACT_OPERATIONS.filter(({ inputs }) => inputs.some(({ keys }) => keys[0] === 'cursor'));
+const PAGED_OPERATIONS = CONTRACT_OPERATIONS.filter(({ inputs }) =>
+  inputs.some(({ keys }) => keys[0] === 'cursor'),
+);
 
 const server = await startSharedServer();
 
@@ -36,7 +38,9 @@ async function listServerErrors(operation) {
 /** Returns `cursor` with each of its sort keys replaced by each bad text. */
 function listBadCursors(cursor) {
   const keys = Buffer.from(cursor, 'base64url').toString().split('|');
-  return keys.flatMap((_key, index) => BAD_TEXTS.map((text) => Buffer.from(keys.with(index, text).join('|')).toString('base64url')));
+  return keys.flatMap((_key, index) =>
+    BAD_TEXTS.map((text) => Buffer.from(keys.with(index, text).join('|')).toString('base64url')),
+  );
 }
 
 async function createRecordsAndImport() {
@@ -59,16 +63,19 @@ describe.each(CONTRACT_OPERATIONS)('$operationId', (operation) => {
   });
 });
 
-it.each(PAGED_OPERATIONS)('$operationId answers no altered cursor with a server error', async ({ operationId }) => {
-  await createRecordsAndImport();
-  const request = createValidRequest(operationId, await createRecordsAndImport());
-  const firstPage = await sendOperationRequest(server, { ...request, query: { limit: 1 } });
+it.each(PAGED_OPERATIONS)(
+  '$operationId answers no altered cursor with a server error',
+  async ({ operationId }) => {
+    await createRecordsAndImport();
+    const request = createValidRequest(operationId, await createRecordsAndImport());
+    const firstPage = await sendOperationRequest(server, { ...request, query: { limit: 1 } });
 
-  const outcomes = [];
-  for (const cursor of listBadCursors(firstPage.body.nextCursor)) {
-    const { status } = await sendOperationRequest(server, { ...request, query: { cursor } });
-    outcomes.push({ cursor, status });
-  }
+    const outcomes = [];
+    for (const cursor of listBadCursors(firstPage.body.nextCursor)) {
+      const { status } = await sendOperationRequest(server, { ...request, query: { cursor } });
+      outcomes.push({ cursor, status });
+    }
 
-  expect(outcomes.filter(({ status }) => status >= 500)).toEqual([]);
-});
+    expect(outcomes.filter(({ status }) => status >= 500)).toEqual([]);
+  },
+);

@@ -10,8 +10,9 @@ function isClientId({ format, location, keys }) {
   return format === 'uuid' && !(location === 'query' && keys[0] === 'instrumentId');
 }
 
-const ID_INPUTS = CONTRACT_OPERATIONS.filter(({ isForStaff }) => !isForStaff).flatMap(({ operationId, inputs }) =>
-  inputs.filter(isClientId).map((input) => ({ ...input, operationId, name: input.keys.at(-1) })),
+const ID_INPUTS = CONTRACT_OPERATIONS.filter(({ isForStaff }) => !isForStaff).flatMap(
+  ({ operationId, inputs }) =>
+    inputs.filter(isClientId).map((input) => ({ ...input, operationId, name: input.keys.at(-1) })),
 );
 
 const server = await startSharedServer();
@@ -23,7 +24,11 @@ function sendRequestWithId(input, callerRecords, ownerRecords) {
     cashAccountId: ownerRecords.account.id,
     beneficiaryId: ownerRecords.beneficiary.id,
   };
-  const request = replaceInput(createValidRequest(input.operationId, callerRecords), input, ownerIds[input.name]);
+  const request = replaceInput(
+    createValidRequest(input.operationId, callerRecords),
+    input,
+    ownerIds[input.name],
+  );
   // A payment names either a saved beneficiary or a new one.
   if (input.name === 'beneficiaryId') delete request.json.beneficiary;
   return sendOperationRequest(server, request);
@@ -46,7 +51,12 @@ describe.each(ID_INPUTS)('$name in $location of $operationId', (input) => {
 });
 
 it("lists no transaction for a filter by another client's instrument", async () => {
-  const input = { operationId: 'listTransactions', location: 'query', keys: ['instrumentId'], name: 'instrumentId' };
+  const input = {
+    operationId: 'listTransactions',
+    location: 'query',
+    keys: ['instrumentId'],
+    name: 'instrumentId',
+  };
 
   const response = await sendRequestWithId(input, await createRecords(), await createRecords());
 

@@ -6,7 +6,12 @@ import { createPayer, createPayment } from '../factories/paymentFactories.js';
 import { startSmtpListener } from '../smtpListener.js';
 import { databaseUrl, pool } from '../testDatabase.js';
 import { getDateFromToday } from './requests/createRecords.js';
-import { expireLocksAndLeases, listRecipients, requestTemporaryPassword, waitUntilMailSent } from './support/backgroundJobs.js';
+import {
+  expireLocksAndLeases,
+  listRecipients,
+  requestTemporaryPassword,
+  waitUntilMailSent,
+} from './support/backgroundJobs.js';
 import { sendRequest } from './support/sendRequest.js';
 import { startServer } from './support/serverProcess.js';
 import { startProxy } from './support/tcpProxy.js';
@@ -75,7 +80,10 @@ it('repeats a job whose outcome could not be recorded during an outage', async (
 it('runs periodic jobs after an outage', async () => {
   const system = await startSystem();
   system.proxy.refuseConnections();
-  await createPayment(await createPayer(), { executionDate: getDateFromToday(0), submittedAt: subMinutes(new Date(), 3) });
+  await createPayment(await createPayer(), {
+    executionDate: getDateFromToday(0),
+    submittedAt: subMinutes(new Date(), 3),
+  });
 
   await endOutage(system);
 

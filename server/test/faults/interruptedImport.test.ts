@@ -22,13 +22,22 @@ async function createImportRequest() {
   const businessDate = getDateFromToday(-1);
   const instrumentIds = Array.from({ length: POSITION_COUNT }, (_item, index) => `I${index}`);
   const linesByFile = {
-    portfolios: ['portfolio_id,client_number,name,base_currency,mandate', `P1,${clientNumber},Growth,GBP,advisory`],
-    instruments: ['instrument_id,name,asset_class,currency', ...instrumentIds.map((id) => `${id},Instrument ${id},equity,GBP`)],
+    portfolios: [
+      'portfolio_id,client_number,name,base_currency,mandate',
+      `P1,${clientNumber},Growth,GBP,advisory`,
+    ],
+    instruments: [
+      'instrument_id,name,asset_class,currency',
+      ...instrumentIds.map((id) => `${id},Instrument ${id},equity,GBP`),
+    ],
     positions: [
       'portfolio_id,instrument_id,quantity,price,price_date,market_value_local,cost_local',
       ...instrumentIds.map((id) => `P1,${id},100,10,${businessDate},1000,900`),
     ],
-    cash_accounts: ['account_id,portfolio_id,currency,ledger_balance,iban_or_account', 'A1,P1,GBP,5000,20004417'],
+    cash_accounts: [
+      'account_id,portfolio_id,currency,ledger_balance,iban_or_account',
+      'A1,P1,GBP,5000,20004417',
+    ],
   };
   return {
     method: 'POST',
@@ -74,16 +83,19 @@ it.each([
   { step: 'the start of COPY', injectFault: (proxy) => proxy.dropReplyTo('COPY staged_instruments') },
   { step: 'the rows of COPY', injectFault: (proxy) => proxy.cutConnectionAt(FIRST_INSTRUMENT_NAME) },
   { step: 'the end of COPY', injectFault: (proxy) => proxy.dropReplyTo(FIRST_INSTRUMENT_NAME) },
-])('answers 503 to an import that loses its connection at $step, and accepts the retry', async ({ injectFault }) => {
-  const proxy = await startProxy(databaseUrl);
-  const server = await startServer({ DATABASE_URL: proxy.url });
-  const request = await createImportRequest();
-  injectFault(proxy);
+])(
+  'answers 503 to an import that loses its connection at $step, and accepts the retry',
+  async ({ injectFault }) => {
+    const proxy = await startProxy(databaseUrl);
+    const server = await startServer({ DATABASE_URL: proxy.url });
+    const request = await createImportRequest();
+    injectFault(proxy);
 
-  const responses = [await sendRequest(server, request), await sendRequest(server, request)];
+    const responses = [await sendRequest(server, request), await sendRequest(server, request)];
 
-  expect(responses.map(({ status }) => status)).toEqual([503, 200]);
-});
+    expect(responses.map(({ status }) => status)).toEqual([503, 200]);
+  },
+);
 
 it('accepts the retry of an import whose caller disconnected', async () => {
   const request = await createImportRequest();

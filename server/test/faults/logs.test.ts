@@ -57,11 +57,17 @@ it.each([
   { trustProxy: '0', expectedAddress: '127.0.0.1' },
   { trustProxy: '1', expectedAddress: '203.0.113.9' },
   { trustProxy: '127.0.0.1, 203.0.113.0/24', expectedAddress: '198.51.100.7' },
-])('logs the client address $expectedAddress with TRUST_PROXY=$trustProxy', async ({ trustProxy, expectedAddress }) => {
-  const server = await startServer({ TRUST_PROXY: trustProxy });
+])(
+  'logs the client address $expectedAddress with TRUST_PROXY=$trustProxy',
+  async ({ trustProxy, expectedAddress }) => {
+    const server = await startServer({ TRUST_PROXY: trustProxy });
 
-  await sendRequest(server, { path: '/health', headers: { 'x-forwarded-for': '192.0.2.1, 198.51.100.7, 203.0.113.9' } });
+    await sendRequest(server, {
+      path: '/health',
+      headers: { 'x-forwarded-for': '192.0.2.1, 198.51.100.7, 203.0.113.9' },
+    });
 
-  const [, clientAddress] = await server.waitForOutput(/"clientAddress":"(?:::ffff:)?([^"]+)"/);
-  expect(clientAddress).toBe(expectedAddress);
-});
+    const [, clientAddress] = await server.waitForOutput(/"clientAddress":"(?:::ffff:)?([^"]+)"/);
+    expect(clientAddress).toBe(expectedAddress);
+  },
+);

@@ -2,7 +2,11 @@ import { expect, it } from 'vitest';
 
 import { createClient } from '../factories/accessFactories.js';
 import { startSmtpListener } from '../smtpListener.js';
-import { expireLocksAndLeases, receiveTemporaryPassword, requestTemporaryPassword } from './support/backgroundJobs.js';
+import {
+  expireLocksAndLeases,
+  receiveTemporaryPassword,
+  requestTemporaryPassword,
+} from './support/backgroundJobs.js';
 import { sendRequest } from './support/sendRequest.js';
 import { startServer } from './support/serverProcess.js';
 import { startProxy } from './support/tcpProxy.js';
@@ -15,18 +19,21 @@ async function signInWithMailedPassword(server, { externalId }, smtpListener) {
   return sendRequest(server, { method: 'POST', path: '/auth/sign-in', json: { externalId, password } });
 }
 
-it.each(['reject', 'hang', 'disconnect'])('delivers a working password after an SMTP %s', async (behavior) => {
-  const smtpListener = await startSmtpListener(behavior);
-  const server = await startServer({ SMTP_URL: `${smtpListener.url}?socketTimeout=3000` });
-  const client = await createClient();
-  await requestTemporaryPassword(server, client);
-  await server.waitForOutput(FAILED_DELIVERY_PATTERN);
+it.each(['reject', 'hang', 'disconnect'])(
+  'delivers a working password after an SMTP %s',
+  async (behavior) => {
+    const smtpListener = await startSmtpListener(behavior);
+    const server = await startServer({ SMTP_URL: `${smtpListener.url}?socketTimeout=3000` });
+    const client = await createClient();
+    await requestTemporaryPassword(server, client);
+    await server.waitForOutput(FAILED_DELIVERY_PATTERN);
 
-  smtpListener.behavior = 'accept';
+    smtpListener.behavior = 'accept';
 
-  const response = await signInWithMailedPassword(server, client, smtpListener);
-  expect(response.status).toBe(200);
-});
+    const response = await signInWithMailedPassword(server, client, smtpListener);
+    expect(response.status).toBe(200);
+  },
+);
 
 it('delivers a working password after the SMTP server refused connections', async () => {
   const smtpListener = await startSmtpListener();

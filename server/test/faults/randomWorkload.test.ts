@@ -30,9 +30,12 @@ function describePayments(payments) {
   return payments.map(({ id, reference, amount, status }) => `${reference} ${id} ${amount} ${status}`).sort();
 }
 
-it.each(['killedProcesses', 'cutConnections', 'droppedCommitReplies', 'droppedHttpReplies'])('includes the fault %s', (fault) => {
-  expect(result.cluster.countFaults()[fault]).toBeGreaterThan(0);
-});
+it.each(['killedProcesses', 'cutConnections', 'droppedCommitReplies', 'droppedHttpReplies'])(
+  'includes the fault %s',
+  (fault) => {
+    expect(result.cluster.countFaults()[fault]).toBeGreaterThan(0);
+  },
+);
 
 it.each(REQUIRED_OUTCOMES)('includes the outcome %s', (outcome) => {
   expect(result.outcomes).toContain(outcome);

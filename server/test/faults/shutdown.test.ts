@@ -20,9 +20,18 @@ it.each([{ signals: ['SIGTERM'] }, { signals: ['SIGINT', 'SIGINT', 'SIGTERM'] }]
   'finishes the request in progress and exits with 0 after $signals',
   async ({ signals }) => {
     const server = await startServer();
-    const request = { method: 'POST', path: '/beneficiaries', caller: await createSignedInClient(), json: UK_BENEFICIARY };
+    const request = {
+      method: 'POST',
+      path: '/beneficiaries',
+      caller: await createSignedInClient(),
+      json: UK_BENEFICIARY,
+    };
 
-    const { status } = await interruptRequest('beneficiaries', () => sendRequest(server, request), () => startShutdown(server, signals));
+    const { status } = await interruptRequest(
+      'beneficiaries',
+      () => sendRequest(server, request),
+      () => startShutdown(server, signals),
+    );
 
     expect({ status, exitCode: await server.waitForExitCode() }).toEqual({ status: 201, exitCode: 0 });
   },
@@ -38,6 +47,8 @@ it('leaves no job locked', async () => {
   smtpListener.closeConnections();
   await server.waitForExitCode();
 
-  const { rows } = await pool.query('SELECT task_identifier FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
+  const { rows } = await pool.query(
+    'SELECT task_identifier FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+  );
   expect(rows).toEqual([]);
 });

@@ -18,7 +18,10 @@ function listBodyInputs(location, schema, parentKeys = []) {
   return (items ? [[0, items]] : Object.entries(properties)).flatMap(([key, childSchema]) => {
     const keys = [...parentKeys, key];
     const { format } = resolveReference(childSchema);
-    return [{ location: format === 'binary' ? 'files' : location, keys, format }, ...listBodyInputs(location, childSchema, keys)];
+    return [
+      { location: format === 'binary' ? 'files' : location, keys, format },
+      ...listBodyInputs(location, childSchema, keys),
+    ];
   });
 }
 
@@ -46,5 +49,7 @@ function describeOperation(pathTemplate, method, { operationId, parameters = [],
 
 /** Every operation in openapi.yaml. Each of its `inputs` is the value at `keys` in a request's `location`. */
 export const CONTRACT_OPERATIONS = Object.entries(contract.paths).flatMap(([pathTemplate, definitions]) =>
-  Object.entries(definitions).map(([method, definition]) => describeOperation(pathTemplate, method, definition)),
+  Object.entries(definitions).map(([method, definition]) =>
+    describeOperation(pathTemplate, method, definition),
+  ),
 );

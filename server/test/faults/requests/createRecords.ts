@@ -3,7 +3,13 @@ import { createHash, randomBytes } from 'node:crypto';
 import { addCalendarDays, getBankDate } from '../../../src/calendar/calendarDates.js';
 import { createClient, createSession, createStaffMember } from '../../factories/accessFactories.js';
 import { createBeneficiary, createPayment } from '../../factories/paymentFactories.js';
-import { createCashAccount, createInvestor, createPosition, createSnapshots, createTransaction } from '../../factories/portfolioFactories.js';
+import {
+  createCashAccount,
+  createInvestor,
+  createPosition,
+  createSnapshots,
+  createTransaction,
+} from '../../factories/portfolioFactories.js';
 import { insertRow } from '../../testDatabase.js';
 
 export function getDateFromToday(dayCount) {
@@ -35,12 +41,16 @@ async function createStoredDocument(client) {
 /** Creates a staff member, and a signed-in client with a record of every kind that an operation can name. */
 export async function createRecords() {
   const { client, portfolio } = await createInvestor();
-  const account = await createCashAccount(portfolio, { businessDate: getDateFromToday(-2), extractedAt: getDateFromToday(-2) });
+  const account = await createCashAccount(portfolio, {
+    businessDate: getDateFromToday(-2),
+    extractedAt: getDateFromToday(-2),
+  });
   const position = await createPosition(portfolio, { instrument: { maturityDate: getDateFromToday(20) } });
   await createTransaction(portfolio);
   await createTransaction(portfolio, { instrumentId: position.instrumentId });
   await createSnapshots(portfolio, { [getDateFromToday(-3)]: '14000', [getDateFromToday(-2)]: '15000' });
-  const createPaymentWithStatus = (status) => createPayment({ client, account }, { status, executionDate: getDateFromToday(5) });
+  const createPaymentWithStatus = (status) =>
+    createPayment({ client, account }, { status, executionDate: getDateFromToday(5) });
 
   return {
     client,

@@ -13,7 +13,15 @@ const BAD_VALUES_BY_LOCATION = {
   files: ['', BAD_TEXTS.join(',')],
 };
 
-const BAD_JSON_BODIES = ['', 'null', '[]', '{"a":', '{"__proto__":{"a":1}}', JSON.stringify({ a: 'x'.repeat(40_000) }), ...DEEP_JSON_SOURCES];
+const BAD_JSON_BODIES = [
+  '',
+  'null',
+  '[]',
+  '{"a":',
+  '{"__proto__":{"a":1}}',
+  JSON.stringify({ a: 'x'.repeat(40_000) }),
+  ...DEEP_JSON_SOURCES,
+];
 
 const BAD_MULTIPART_BODIES = [
   '',
@@ -24,7 +32,14 @@ const BAD_MULTIPART_BODIES = [
   encodePartHeader('title').repeat(100) + encodeMultipart({}),
 ];
 
-const BAD_CONTENT_TYPES = [undefined, ';', 'text/plain', 'application/x-www-form-urlencoded', 'application/json; charset=unknown', 'multipart/form-data'];
+const BAD_CONTENT_TYPES = [
+  undefined,
+  ';',
+  'text/plain',
+  'application/x-www-form-urlencoded',
+  'application/json; charset=unknown',
+  'multipart/form-data',
+];
 
 const BAD_FIELD_NAMES = ['', '__proto__', 'constructor', 'title[4294967294]', `title${'[a]'.repeat(3000)}`];
 
@@ -32,7 +47,10 @@ const BAD_REQUEST_OVERRIDES = [
   ...BAD_JSON_BODIES.map((rawBody) => ({ headers: { 'content-type': JSON_TYPE }, rawBody })),
   ...BAD_MULTIPART_BODIES.map((rawBody) => ({ headers: { 'content-type': MULTIPART_TYPE }, rawBody })),
   ...BAD_CONTENT_TYPES.map((type) => ({ headers: { 'content-type': type }, rawBody: '{}' })),
-  ...['gzip', 'unknown'].map((encoding) => ({ headers: { 'content-type': JSON_TYPE, 'content-encoding': encoding }, rawBody: '{}' })),
+  ...['gzip', 'unknown'].map((encoding) => ({
+    headers: { 'content-type': JSON_TYPE, 'content-encoding': encoding },
+    rawBody: '{}',
+  })),
   ...['Bearer', 'Bearer é', 'Basic YTpi'].map((authorization) => ({ headers: { authorization } })),
   ...[...BAD_FIELD_NAMES, '%zz', '%00'].map((name) => ({ query: { [name]: '1' } })),
 ];
@@ -67,5 +85,9 @@ const FORM_MUTATIONS = [
 /** Lists the ways to spoil a valid request of `operation`. Each changes one thing, which `change` describes. */
 export function listMutations({ inputs }) {
   const hasForm = inputs.some(({ location }) => location === 'files');
-  return [...inputs.flatMap(listInputMutations), ...BAD_REQUEST_OVERRIDES.map(createOverrideMutation), ...(hasForm ? FORM_MUTATIONS : [])];
+  return [
+    ...inputs.flatMap(listInputMutations),
+    ...BAD_REQUEST_OVERRIDES.map(createOverrideMutation),
+    ...(hasForm ? FORM_MUTATIONS : []),
+  ];
 }

@@ -20,11 +20,23 @@ const RECORD_NAME_BY_PATH_PREFIX = {
 const CREATE_OVERRIDES_BY_OPERATION_ID = {
   signIn: ({ client }) => ({ json: { externalId: client.externalId, password: PASSWORD } }),
   submitPin: ({ clientAtPinEntry }) => ({ caller: clientAtPinEntry, json: { pin: PIN } }),
-  changeCredential: () => ({ json: { kind: 'password', newCredential: `${PASSWORD}-new`, currentCredential: PASSWORD } }),
-  requestRecovery: ({ client: { externalId, dateOfBirth } }) => ({ json: { externalId, dateOfBirth, kind: 'password' } }),
-  createClient: ({ client }, example) => ({ json: { ...example, externalId: `new.${client.externalId}`, clientNumber: `N${client.clientNumber}` } }),
+  changeCredential: () => ({
+    json: { kind: 'password', newCredential: `${PASSWORD}-new`, currentCredential: PASSWORD },
+  }),
+  requestRecovery: ({ client: { externalId, dateOfBirth } }) => ({
+    json: { externalId, dateOfBirth, kind: 'password' },
+  }),
+  createClient: ({ client }, example) => ({
+    json: { ...example, externalId: `new.${client.externalId}`, clientNumber: `N${client.clientNumber}` },
+  }),
   createPayment: ({ account }, { beneficiaryId, ...example }) => ({
-    json: { ...example, cashAccountId: account.id, amount: '100.00', beneficiary: UK_BENEFICIARY, executionDate: getDateFromToday(5) },
+    json: {
+      ...example,
+      cashAccountId: account.id,
+      amount: '100.00',
+      beneficiary: UK_BENEFICIARY,
+      executionDate: getDateFromToday(5),
+    },
   }),
   submitPayment: ({ draft }) => ({ pathParameters: { id: draft.id }, json: { pin: PIN } }),
   getPaymentConfirmation: ({ executedPayment }) => ({ pathParameters: { id: executedPayment.id } }),
@@ -41,12 +53,17 @@ const CREATE_OVERRIDES_BY_OPERATION_ID = {
 
 /** Returns a request on `records` that the operation accepts. */
 export function createValidRequest(operationId, records) {
-  const { method, pathTemplate, isForStaff, exampleJson } = CONTRACT_OPERATIONS.find((operation) => operation.operationId === operationId);
+  const { method, pathTemplate, isForStaff, exampleJson } = CONTRACT_OPERATIONS.find(
+    (operation) => operation.operationId === operationId,
+  );
   const [pathPrefix] = pathTemplate.split('/{id}');
   return {
     method,
     pathTemplate,
-    pathParameters: { id: records[RECORD_NAME_BY_PATH_PREFIX[pathPrefix]]?.id, instrumentId: records.position.instrumentId },
+    pathParameters: {
+      id: records[RECORD_NAME_BY_PATH_PREFIX[pathPrefix]]?.id,
+      instrumentId: records.position.instrumentId,
+    },
     query: {},
     caller: isForStaff ? records.staffMember : records.client,
     json: exampleJson,
@@ -65,6 +82,8 @@ export function replaceInput(request, { location, keys }, value) {
 /** `pathParameters` and `query` go into the URL as they are, without escaping. */
 export function sendOperationRequest(server, { pathTemplate, pathParameters, query, ...request }) {
   const path = pathTemplate.replaceAll(/\{(\w+)\}/g, (_match, name) => pathParameters[name]);
-  const queryString = Object.entries(query).map(([name, value]) => `${name}=${value}`).join('&');
+  const queryString = Object.entries(query)
+    .map(([name, value]) => `${name}=${value}`)
+    .join('&');
   return sendRequest(server, { ...request, path: queryString ? `${path}?${queryString}` : path });
 }

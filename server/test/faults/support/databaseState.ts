@@ -4,7 +4,9 @@ import { waitUntil } from './waitUntil.js';
 
 /** Returns the sorted rows of every table, by table name. */
 export async function readAllTables(database) {
-  const { rows: tables } = await database.query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`);
+  const { rows: tables } = await database.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+  );
   const rowsByTable = {};
   for (const { tablename } of tables) {
     const { rows } = await database.query(`SELECT stored::text FROM ${tablename} AS stored ORDER BY 1`);

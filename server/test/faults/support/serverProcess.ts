@@ -51,7 +51,8 @@ export function spawnServer(settings, registerCleanup = onTestFinished) {
       await closeEvent;
     },
     assertNotCrashed() {
-      if (child.exitCode) throw new Error(`server exited with code=${child.exitCode}: ${server.output.slice(-3000)}`);
+      if (child.exitCode)
+        throw new Error(`server exited with code=${child.exitCode}: ${server.output.slice(-3000)}`);
     },
     waitForOutput: (pattern) =>
       waitUntil(() => {

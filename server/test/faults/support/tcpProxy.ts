@@ -29,7 +29,8 @@ class TcpProxy {
   /** Forwards new connections. One that went silent stays silent, as after a failover to another host. */
   async startForwarding() {
     this.#isSilent = false;
-    if (!this.#listener.listening) await once(this.#listener.listen(this.port ?? 0, '127.0.0.1'), 'listening');
+    if (!this.#listener.listening)
+      await once(this.#listener.listen(this.port ?? 0, '127.0.0.1'), 'listening');
     this.port = this.#listener.address().port;
   }
 

@@ -21,6 +21,7 @@ export const EVENTS = {
   queuePayments: () => queueDuePayments(createFutureContext({ days: 10 })),
   killProcess: ({ cluster }, { choice }) => cluster.restartInstance(choice),
   cutConnections: ({ cluster }, { choice }) => cluster.getInstance(choice).databaseProxy.cutConnections(),
-  dropCommitReply: ({ cluster }, { choice }) => cluster.getInstance(choice).databaseProxy.dropReplyTo('COMMIT\0'),
+  dropCommitReply: ({ cluster }, { choice }) =>
+    cluster.getInstance(choice).databaseProxy.dropReplyTo('COMMIT\0'),
   dropHttpReply: ({ cluster }, { choice }) => cluster.getInstance(choice).httpProxy.dropReplyTo('POST /'),
 };

@@ -5,10 +5,20 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 2000);
 
 const WEIGHT_BY_OPERATION = { submit: 42, retry: 10, cancel: 12, execute: 20, reject: 9, import: 7 };
-const WEIGHT_BY_EVENT = { none: 146, queuePayments: 24, inviteClient: 5, killProcess: 1, cutConnections: 4, dropCommitReply: 10, dropHttpReply: 10 };
+const WEIGHT_BY_EVENT = {
+  none: 146,
+  queuePayments: 24,
+  inviteClient: 5,
+  killProcess: 1,
+  cutConnections: 4,
+  dropCommitReply: 10,
+  dropHttpReply: 10,
+};
 
 function createWeightedChoice(weightByName) {
-  return fc.oneof(...Object.entries(weightByName).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })));
+  return fc.oneof(
+    ...Object.entries(weightByName).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })),
+  );
 }
 
 function createAmount(maxPounds) {

@@ -30,12 +30,21 @@ async function submitPayment(workload, step) {
   const { amount, tapCount, index } = step;
   const payer = selectItem(workload.payers, step);
   const reference = `STEP ${index}`;
-  const json = { cashAccountId: payer.account.id, beneficiary: UK_BENEFICIARY, amount, currency: 'GBP', reference, executionDate: getDateFromToday(5) };
+  const json = {
+    cashAccountId: payer.account.id,
+    beneficiary: UK_BENEFICIARY,
+    amount,
+    currency: 'GBP',
+    reference,
+    executionDate: getDateFromToday(5),
+  };
   const draftResponse = await postRequest(workload, payer.client, '/payments', { json });
   if (draftResponse.status !== 201) return draftResponse;
 
   const payment = { id: draftResponse.body.id, payer, reference, amount, status: 'open' };
-  const responses = await Promise.all(Array.from({ length: tapCount }, () => postSubmission(workload, payment)));
+  const responses = await Promise.all(
+    Array.from({ length: tapCount }, () => postSubmission(workload, payment)),
+  );
   if (responses.some(({ status }) => status === 200)) workload.model.payments.push(payment);
   await recordOverdraft(workload, payer);
   return responses.find(({ status }) => status !== 200) ?? responses[0];
@@ -61,16 +70,22 @@ async function closePayment({ model }, step, status, postTransition) {
 }
 
 function cancelPayment(workload, step) {
-  return closePayment(workload, step, 'cancelled', ({ id, payer }) => postRequest(workload, payer.client, `/payments/${id}/cancel`));
+  return closePayment(workload, step, 'cancelled', ({ id, payer }) =>
+    postRequest(workload, payer.client, `/payments/${id}/cancel`),
+  );
 }
 
 function rejectPayment(workload, step) {
   const json = { reason: 'The account is closed.' };
-  return closePayment(workload, step, 'rejected', ({ id }) => postRequest(workload, workload.staffMember, `/admin/payments/${id}/reject`, { json }));
+  return closePayment(workload, step, 'rejected', ({ id }) =>
+    postRequest(workload, workload.staffMember, `/admin/payments/${id}/reject`, { json }),
+  );
 }
 
 function executePayment(workload, step) {
-  const execution = closePayment(workload, step, 'executed', ({ id }) => postRequest(workload, workload.staffMember, `/admin/payments/${id}/execute`, { json: {} }));
+  const execution = closePayment(workload, step, 'executed', ({ id }) =>
+    postRequest(workload, workload.staffMember, `/admin/payments/${id}/execute`, { json: {} }),
+  );
   workload.executions.push(execution);
   return execution;
 }
@@ -85,10 +100,15 @@ async function importBalances(workload, step) {
   await waitUntil(() => new Date() > extractedAt);
   await Promise.all(workload.executions);
 
-  const lines = payers.map((payer) => `${payer.account.externalId},${payer.portfolio.externalId},GBP,${model.getBookedBalance(payer, extractedAt)},20004417`);
+  const lines = payers.map(
+    (payer) =>
+      `${payer.account.externalId},${payer.portfolio.externalId},GBP,${model.getBookedBalance(payer, extractedAt)},20004417`,
+  );
   return postRequest(workload, staffMember, '/admin/imports', {
     fields: { businessDate, extractedAt: extractedAt.toISOString() },
-    files: { cash_accounts: ['account_id,portfolio_id,currency,ledger_balance,iban_or_account', ...lines].join('\n') },
+    files: {
+      cash_accounts: ['account_id,portfolio_id,currency,ledger_balance,iban_or_account', ...lines].join('\n'),
+    },
   });
 }
 

@@ -21,7 +21,9 @@ export class ReferenceModel {
 
   /** The balance that the booking system reports in an extract taken at `time`. */
   getBookedBalance(payer, time = new Date()) {
-    const debits = this.payments.filter((payment) => payment.payer === payer && payment.status === 'executed' && payment.bookedAt <= time);
+    const debits = this.payments.filter(
+      (payment) => payment.payer === payer && payment.status === 'executed' && payment.bookedAt <= time,
+    );
     return this.getDepositTotal(payer, time).minus(sumAmounts(debits));
   }
 

@@ -20,8 +20,15 @@ const OPENING_BALANCE = '5000.00';
 async function createFundedPayer(model) {
   const businessDate = getDateFromToday(-2);
   const extractedAt = new Date(businessDate);
-  const { client, portfolio } = await createInvestor({ positionsBusinessDate: null, positionsExtractedAt: null });
-  const account = await createCashAccount(portfolio, { ledgerBalance: OPENING_BALANCE, businessDate, extractedAt });
+  const { client, portfolio } = await createInvestor({
+    positionsBusinessDate: null,
+    positionsExtractedAt: null,
+  });
+  const account = await createCashAccount(portfolio, {
+    ledgerBalance: OPENING_BALANCE,
+    businessDate,
+    extractedAt,
+  });
   const payer = { client, portfolio, account };
   model.deposits.push({ payer, amount: OPENING_BALANCE, bookedAt: extractedAt });
   return payer;
@@ -51,7 +58,10 @@ async function listStoredPayments() {
 }
 
 async function getAvailableCash(cluster, { client, account }) {
-  const response = await cluster.sendUntilAnswered({ path: `/cash-accounts/${account.id}/available`, caller: client });
+  const response = await cluster.sendUntilAnswered({
+    path: `/cash-accounts/${account.id}/available`,
+    caller: client,
+  });
   return response.body.availableCash;
 }
 
@@ -76,9 +86,19 @@ export async function runWorkload() {
   const model = new ReferenceModel();
   const payers = await Promise.all(Array.from({ length: PAYER_COUNT }, () => createFundedPayer(model)));
   const staffMember = await createStaffMember();
-  const workload = { cluster, model, payers, staffMember, executions: [], overdrafts: [], invitedAddresses: [] };
+  const workload = {
+    cluster,
+    model,
+    payers,
+    staffMember,
+    executions: [],
+    overdrafts: [],
+    invitedAddresses: [],
+  };
 
-  const outcomes = await pMap(generateSteps(), (step) => runStep(workload, step), { concurrency: CONCURRENT_STEP_COUNT });
+  const outcomes = await pMap(generateSteps(), (step) => runStep(workload, step), {
+    concurrency: CONCURRENT_STEP_COUNT,
+  });
   cluster.cancelPendingFaults();
 
   return {
