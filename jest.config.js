@@ -28,7 +28,6 @@ function createProject(platform) {
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    fakeTimers: { enableGlobally: true, advanceTimers: true },
     clearMocks: true,
   };
 }

@@ -1,6 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// Jest's fakeTimers option is not used, because the testing library replaces that clock when it loads. React's
+// scheduler would keep the stopped one, and never render an update made outside act().
+jest.useFakeTimers();
+
 setUpTests();
 
 // A file's first render also compiles the modules that React Native loads lazily.

@@ -14,7 +14,6 @@ const PREVIOUS_LINE = [0, 100].map((x) => ({ x, y: 0 }));
 const NEXT_LINE = [0, 50, 100].map((x) => ({ x, y: 100 }));
 
 function getCoordinatesAfter(elapsedMs, { isMotionReduced = false } = {}) {
-  jest.useFakeTimers({ advanceTimers: false });
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
   const { result, rerender } = renderHook(useAnimatedCoordinates, { initialProps: PREVIOUS_LINE });
   rerender(NEXT_LINE);
