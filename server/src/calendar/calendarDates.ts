@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, addMonths, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { addDays, addMinutes, addMonths, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
 
 const BANK_TIME_ZONE = 'Europe/London';
 
@@ -12,7 +12,7 @@ function formatCalendarDate(date: Date): CalendarDate {
 
 /** Returns the date in London at `instant`. */
 export function getBankDate(instant: Date): CalendarDate {
-  return formatCalendarDate(new TZDate(instant, BANK_TIME_ZONE));
+  return addMinutes(instant, tzOffset(BANK_TIME_ZONE, instant)).toISOString().slice(0, 10);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

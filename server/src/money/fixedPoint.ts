@@ -25,8 +25,8 @@ function getLastPlaceUnit(decimalPlaces: number): FixedPoint {
 export function parseFixedPoint(decimal: string): FixedPoint {
   const pointIndex = decimal.indexOf('.');
   if (pointIndex === -1) return BigInt(decimal) * FIXED_POINT_ONE;
-  const digits = decimal.slice(0, pointIndex + 1 + DECIMAL_PLACES).replace('.', '');
-  return BigInt(digits) * getLastPlaceUnit(digits.length - pointIndex);
+  const fractionDigits = decimal.slice(pointIndex + 1, pointIndex + 1 + DECIMAL_PLACES);
+  return BigInt(decimal.slice(0, pointIndex) + fractionDigits) * getLastPlaceUnit(fractionDigits.length);
 }
 
 /** Rounds half up to a decimal string, as `roundDecimal` does. */
