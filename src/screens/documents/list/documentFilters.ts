@@ -18,7 +18,7 @@ function matchesFilter(document: ClientDocument, { category, year, isUnreadOnly 
   return !isUnreadOnly || document.readAt === null;
 }
 
-function containsEveryWord(document: ClientDocument, words: string[]): boolean {
+function containsEveryTerm(document: ClientDocument, searchTerms: string[]): boolean {
   const { title, portfolioName, category, coversTaxYear, taxYear } = document;
   const fields = [
     title,
@@ -28,7 +28,7 @@ function containsEveryWord(document: ClientDocument, words: string[]): boolean {
     coversTaxYear ? taxYear : null,
   ];
   const searchableText = normalizeSearchText(fields.join(' '));
-  return words.every((word) => searchableText.includes(word));
+  return searchTerms.every((term) => searchableText.includes(term));
 }
 
 export function filterDocuments(
@@ -37,8 +37,8 @@ export function filterDocuments(
   searchText: string,
 ): ClientDocument[] {
   const matches = documents.filter((document) => matchesFilter(document, filter));
-  const words = normalizeSearchText(searchText).match(/\S+/g);
-  return words ? matches.filter((document) => containsEveryWord(document, words)) : matches;
+  const searchTerms = normalizeSearchText(searchText).match(/\S+/g);
+  return searchTerms ? matches.filter((document) => containsEveryTerm(document, searchTerms)) : matches;
 }
 
 export function hasActiveFilter(
